@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+export const idSchema = z.uuid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+export const timestampSchema = z.iso.datetime({ offset: true });
+
+export const pageQuerySchema = z.object({ pageToken: z.string().max(100).optional() });
+export const nextPageTokenSchema = z.string().max(100).nullable();
+
+export const errorResponseSchema = z.object({ code: z.string(), message: z.string() });
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+
+export function countCodePoints(text: string): number {
+    return Array.from(text).length;
+}
+
+/** Trimmed text with LF line endings and at most `maxLength` Unicode code points. */
+export function createTextSchema(maxLength: number): z.ZodString {
+    return z
+        .string()
+        .overwrite((text) => text.replace(/\r\n?/g, '\n'))
+        .trim()
+        .refine((text) => countCodePoints(text) <= maxLength, {
+            message: `must have at most ${maxLength} code points`,
+        })
+        .meta({ maxLength });
+}

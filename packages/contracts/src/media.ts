@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+export const MAX_IMAGE_BYTES = 30 * 1024 * 1024;
+export const MAX_IMAGE_PIXELS = 110_000_000;
+
+export const mediaKeySchema = z.string().regex(/^[0-9a-f]{32}$/);
+
+export const mediaQuerySchema = z.object({ size: z.literal('thumbnail').optional() });
+export type MediaSize = 'full' | 'thumbnail';
+
+export const uploadResponseSchema = z.object({
+    key: mediaKeySchema,
+    width: z.int().optional(),
+    height: z.int().optional(),
+});
+export type UploadResponse = z.infer<typeof uploadResponseSchema>;

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema, nextPageTokenSchema, timestampSchema } from './common.ts';
+import { mediaKeySchema } from './media.ts';
+import { authorSchema } from './users.ts';
+
+export const MAX_CAPTION_LENGTH = 2200;
+export const MAX_ALT_TEXT_LENGTH = 1500;
+
+export const captionSchema = createTextSchema(MAX_CAPTION_LENGTH);
+
+export const postSchema = z.object({
+    id: idSchema,
+    author: authorSchema,
+    createdAt: timestampSchema,
+    caption: z.string(),
+    altText: z.string().nullable(),
+    imageKey: mediaKeySchema,
+    width: z.int(),
+    height: z.int(),
+    thumbhash: z.base64(),
+    filterId: z.int().nullable(),
+    filterIntensity: z.int(),
+    originVerified: z.boolean(),
+    ambientAudioKey: mediaKeySchema.nullable(),
+    voiceNoteKey: mediaKeySchema.nullable(),
+    visibility: z.enum(['followers', 'public']),
+    likeCount: z.int(),
+    commentCount: z.int(),
+    isLiked: z.boolean(),
+    /** Hidden by a moderator. Only the author receives a hidden post. */
+    isHidden: z.boolean(),
+});
+export type Post = z.infer<typeof postSchema>;
+
+export const postPreviewSchema = postSchema.pick({ id: true, imageKey: true, thumbhash: true });
+export type PostPreview = z.infer<typeof postPreviewSchema>;
+
+export const postPageSchema = z.object({
+    posts: z.array(postSchema),
+    nextPageToken: nextPageTokenSchema,
+});
+export type PostPage = z.infer<typeof postPageSchema>;
