@@ -1,0 +1,153 @@
+CREATE TABLE `actors` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`public_id` text NOT NULL,
+	`handle` text,
+	`status` text DEFAULT 'active' NOT NULL,
+	`is_remote` integer DEFAULT false NOT NULL,
+	`is_private` integer DEFAULT true NOT NULL,
+	`federation_enabled` integer DEFAULT false NOT NULL,
+	`role` text DEFAULT 'member' NOT NULL,
+	`display_name` text DEFAULT '' NOT NULL,
+	`avatar_key` text,
+	`bio` text DEFAULT '' NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `actors_publicId_unique` ON `actors` (`public_id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `actors_handle_unique` ON `actors` (`handle`);--> statement-breakpoint
+CREATE TABLE `retired_handles` (
+	`handle_hash` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `password_credentials` (
+	`actor_id` integer PRIMARY KEY NOT NULL,
+	`email` text NOT NULL,
+	`password_hash` text NOT NULL,
+	FOREIGN KEY (`actor_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `password_credentials_email_unique` ON `password_credentials` (`email`);--> statement-breakpoint
+CREATE TABLE `sessions` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`public_id` text NOT NULL,
+	`actor_id` integer NOT NULL,
+	`token_hash` text,
+	`last_used_at` integer NOT NULL,
+	FOREIGN KEY (`actor_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `sessions_publicId_unique` ON `sessions` (`public_id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `sessions_tokenHash_unique` ON `sessions` (`token_hash`);--> statement-breakpoint
+CREATE INDEX `sessions_actor` ON `sessions` (`actor_id`);--> statement-breakpoint
+CREATE TABLE `feed_cursors` (
+	`user_id` integer PRIMARY KEY NOT NULL,
+	`created_at` integer NOT NULL,
+	`post_id` integer NOT NULL,
+	`post_public_id` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `feed_entries` (
+	`user_id` integer NOT NULL,
+	`is_seen` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`post_id` integer NOT NULL,
+	PRIMARY KEY(`user_id`, `is_seen`, `created_at`, `post_id`),
+	FOREIGN KEY (`user_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`post_id`) REFERENCES `posts`(`id`) ON UPDATE no action ON DELETE cascade
+) WITHOUT ROWID;
+--> statement-breakpoint
+CREATE UNIQUE INDEX `feed_entries_post` ON `feed_entries` (`post_id`,`user_id`);--> statement-breakpoint
+CREATE TABLE `blocks` (
+	`blocker_id` integer NOT NULL,
+	`blocked_id` integer NOT NULL,
+	PRIMARY KEY(`blocker_id`, `blocked_id`),
+	FOREIGN KEY (`blocker_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`blocked_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade
+) WITHOUT ROWID;
+--> statement-breakpoint
+CREATE INDEX `blocks_blocked` ON `blocks` (`blocked_id`);--> statement-breakpoint
+CREATE TABLE `follows` (
+	`follower_id` integer NOT NULL,
+	`followee_id` integer NOT NULL,
+	`state` text NOT NULL,
+	`created_at` integer NOT NULL,
+	PRIMARY KEY(`follower_id`, `followee_id`),
+	FOREIGN KEY (`follower_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`followee_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade
+) WITHOUT ROWID;
+--> statement-breakpoint
+CREATE INDEX `follows_followee` ON `follows` (`followee_id`,`state`,`follower_id`);--> statement-breakpoint
+CREATE TABLE `jobs` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`type` text NOT NULL,
+	`ordering_key` text,
+	`is_leased` integer DEFAULT false NOT NULL,
+	`attempt_count` integer DEFAULT 0 NOT NULL,
+	`run_at` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`payload` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `jobs_due` ON `jobs` (`type`,`is_leased`,`run_at`);--> statement-breakpoint
+CREATE INDEX `jobs_ordering_key` ON `jobs` (`ordering_key`);--> statement-breakpoint
+CREATE TABLE `media` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`key` text NOT NULL,
+	`owner_id` integer NOT NULL,
+	`kind` text NOT NULL,
+	`content_type` text NOT NULL,
+	`image_properties` text,
+	`attachment_type` text,
+	`attachment_id` integer,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`owner_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `media_key_unique` ON `media` (`key`);--> statement-breakpoint
+CREATE INDEX `media_owner` ON `media` (`owner_id`);--> statement-breakpoint
+CREATE INDEX `media_attachment` ON `media` (`attachment_type`,`attachment_id`);--> statement-breakpoint
+CREATE TABLE `deleted_posts` (
+	`author_id` integer NOT NULL,
+	`client_id` text NOT NULL,
+	PRIMARY KEY(`author_id`, `client_id`),
+	FOREIGN KEY (`author_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `likes` (
+	`actor_id` integer NOT NULL,
+	`post_id` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	PRIMARY KEY(`actor_id`, `post_id`),
+	FOREIGN KEY (`actor_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`post_id`) REFERENCES `posts`(`id`) ON UPDATE no action ON DELETE cascade
+) WITHOUT ROWID;
+--> statement-breakpoint
+CREATE INDEX `likes_post` ON `likes` (`post_id`);--> statement-breakpoint
+CREATE TABLE `posts` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`author_id` integer NOT NULL,
+	`status` text DEFAULT 'published' NOT NULL,
+	`visibility` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`public_id` text NOT NULL,
+	`client_id` text,
+	`image_key` text NOT NULL,
+	`width` integer NOT NULL,
+	`height` integer NOT NULL,
+	`thumbhash` text NOT NULL,
+	`filter_id` integer,
+	`filter_intensity` integer DEFAULT 100 NOT NULL,
+	`origin_verified` integer DEFAULT false NOT NULL,
+	`ambient_audio_key` text,
+	`voice_note_key` text,
+	`like_count` integer DEFAULT 0 NOT NULL,
+	`comment_count` integer DEFAULT 0 NOT NULL,
+	`caption` text DEFAULT '' NOT NULL,
+	`alt_text` text,
+	FOREIGN KEY (`author_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `posts_publicId_unique` ON `posts` (`public_id`);--> statement-breakpoint
+CREATE INDEX `posts_author` ON `posts` (`author_id`,`created_at`);--> statement-breakpoint
+CREATE UNIQUE INDEX `posts_client_id` ON `posts` (`author_id`,`client_id`);

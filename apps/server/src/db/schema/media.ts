@@ -1,0 +1,26 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { createActorReference } from './actors.ts';
+
+export const media = sqliteTable(
+    'media',
+    {
+        id: integer().primaryKey({ autoIncrement: true }),
+        key: text().notNull().unique(),
+        ownerId: createActorReference(),
+        kind: text({ enum: ['image', 'audio'] }).notNull(),
+        contentType: text().notNull(),
+        /** Null for audio. */
+        imageProperties: text({ mode: 'json' }).$type<ImageProperties>(),
+        /** Null until the upload is attached. */
+        attachmentType: text({ enum: ['avatar', 'post', 'message'] }),
+        /** Row id in `actors`, `posts` or `messages`, according to `attachmentType`. */
+        attachmentId: integer(),
+        createdAt: integer().notNull(),
+    },
+    (table) => [
+        index('media_owner').on(table.ownerId),
+        index('media_attachment').on(table.attachmentType, table.attachmentId),
+    ],
+);
+export type MediaRow = typeof media.$inferSelect;
+export type ImageProperties = { width: number; height: number; thumbhash: string };

@@ -1,0 +1,68 @@
+import { type FeedStatus, type FeedStatusRequest, MAX_FEED_COUNT } from '@shortroll/contracts/feed';
+import { and, eq, not } from 'drizzle-orm';
+import { cacheStatement, type Database } from '../../db/database.ts';
+import { actors } from '../../db/schema/actors.ts';
+import { feedEntries } from '../../db/schema/feed.ts';
+import { posts } from '../../db/schema/posts.ts';
+import { isPostVisibleInFeed } from '../../db/visibility.ts';
+import {
+    decodePageToken,
+    isAfterPageKey,
+    type PageKey,
+    pageKeyParameters,
+} from '../../http/pagination.ts';
+import { viewerIdParameter } from '../posts/postProjection.ts';
+import { getFeedSummary } from './feedSummary.ts';
+import { isRequestedPost, isVisibleEntry } from './visibleEntries.ts';
+
+/** Sorts before every entry: after the last page, paging returns nothing more. */
+const END_OF_FEED_KEY: PageKey = { sortValue: Number.MIN_SAFE_INTEGER, id: 0 };
+
+const getNewPostsStatement = cacheStatement((db) =>
+    db
+        .select({ postId: feedEntries.postId })
+        .from(feedEntries)
+        .crossJoin(posts)
+        .crossJoin(actors)
+        .where(
+            and(
+                isVisibleEntry('unseen'),
+                not(isAfterPageKey(feedEntries.createdAt, feedEntries.postId, pageKeyParameters)),
+                not(isRequestedPost),
+            ),
+        )
+        .limit(MAX_FEED_COUNT)
+        .prepare(),
+);
+
+const getVisiblePostsStatement = cacheStatement((db) =>
+    db
+        .select({ publicId: posts.publicId })
+        .from(posts)
+        .crossJoin(actors)
+        .where(
+            and(
+                isRequestedPost,
+                eq(actors.id, posts.authorId),
+                isPostVisibleInFeed(viewerIdParameter),
+            ),
+        )
+        .prepare(),
+);
+
+/** Compares the posts that the app holds with the viewer's feed. */
+export function getFeedStatus(
+    db: Database,
+    viewerId: number,
+    { postIds, nextPageToken }: FeedStatusRequest,
+): FeedStatus {
+    const pageKey = nextPageToken === null ? END_OF_FEED_KEY : decodePageToken(nextPageToken);
+    const parameters = { viewerId, postIdsJson: JSON.stringify(postIds), ...pageKey };
+    const visiblePosts = getVisiblePostsStatement(db).all(parameters);
+    const visiblePostIds = new Set(visiblePosts.map((post) => post.publicId));
+    return {
+        summary: getFeedSummary(db, viewerId),
+        newPostCount: getNewPostsStatement(db).all(parameters).length,
+        removedPostIds: [...new Set(postIds).difference(visiblePostIds)],
+    };
+}

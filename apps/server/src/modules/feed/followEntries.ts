@@ -1,0 +1,66 @@
+import { and, desc, eq, exists, ne } from 'drizzle-orm';
+import { DAY_MS } from '../../clock.ts';
+import type { AppContext } from '../../context.ts';
+import { actors } from '../../db/schema/actors.ts';
+import { feedEntries } from '../../db/schema/feed.ts';
+import { posts } from '../../db/schema/posts.ts';
+import type { FollowPair } from '../../events.ts';
+import { signalFeedChange } from './feedSignals.ts';
+
+const BACKFILL_WINDOW_MS = 7 * DAY_MS;
+const MAX_BACKFILL_POSTS = 50;
+
+/** The author's posts within BACKFILL_WINDOW_MS, or the newest post if there are none. */
+function listBackfillPosts(
+    { db, clock }: AppContext,
+    authorId: number,
+): { postId: number; createdAt: number }[] {
+    const newestPosts = db
+        .select({ postId: posts.id, createdAt: posts.createdAt })
+        .from(posts)
+        .where(and(eq(posts.authorId, authorId), ne(posts.status, 'deleted')))
+        .orderBy(desc(posts.createdAt), desc(posts.id))
+        .limit(MAX_BACKFILL_POSTS)
+        .all();
+    const windowStart = clock.now() - BACKFILL_WINDOW_MS;
+    const recentPosts = newestPosts.filter((post) => post.createdAt >= windowStart);
+    return recentPosts.length > 0 ? recentPosts : newestPosts.slice(0, 1);
+}
+
+/** Adds recent posts of a newly followed account. An existing entry keeps its seen state. */
+export function backfillFeed(context: AppContext, { followerId, followeeId }: FollowPair): void {
+    const { db } = context;
+    if (db.select().from(actors).where(eq(actors.id, followerId)).get()?.isRemote) {
+        return;
+    }
+    const backfillPosts = listBackfillPosts(context, followeeId);
+    if (backfillPosts.length > 0) {
+        db.insert(feedEntries)
+            .values(backfillPosts.map((post) => ({ ...post, userId: followerId, isSeen: false })))
+            .onConflictDoNothing()
+            .run();
+    }
+    signalFeedChange(context, followerId);
+}
+
+/** Seen entries remain, so following the account again repeats no post. */
+export function deleteUnseenEntries(
+    context: AppContext,
+    { followerId, followeeId }: FollowPair,
+): void {
+    const { db } = context;
+    const followeePost = db
+        .select({ id: posts.id })
+        .from(posts)
+        .where(and(eq(posts.id, feedEntries.postId), eq(posts.authorId, followeeId)));
+    db.delete(feedEntries)
+        .where(
+            and(
+                eq(feedEntries.userId, followerId),
+                eq(feedEntries.isSeen, false),
+                exists(followeePost),
+            ),
+        )
+        .run();
+    signalFeedChange(context, followerId);
+}

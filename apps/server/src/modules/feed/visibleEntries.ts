@@ -1,0 +1,28 @@
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { actors } from '../../db/schema/actors.ts';
+import { feedEntries } from '../../db/schema/feed.ts';
+import { posts } from '../../db/schema/posts.ts';
+import { isPostVisibleInFeed } from '../../db/visibility.ts';
+import { viewerIdParameter } from '../posts/postProjection.ts';
+
+export const FEED_ORDER = [desc(feedEntries.createdAt), desc(feedEntries.postId)];
+
+/**
+ * SQL condition on `feed_entries CROSS JOIN posts CROSS JOIN actors`: the entry belongs to
+ * `viewerId`, is in `seenState` and is visible. SQLite never reorders a CROSS JOIN, so the query
+ * scans one primary key range of `feed_entries` at any follow count.
+ */
+export function isVisibleEntry(seenState: 'seen' | 'unseen'): SQL | undefined {
+    return and(
+        eq(feedEntries.userId, viewerIdParameter),
+        eq(feedEntries.isSeen, seenState === 'seen' ? sql`1` : sql`0`),
+        eq(posts.id, feedEntries.postId),
+        eq(actors.id, posts.authorId),
+        isPostVisibleInFeed(viewerIdParameter),
+    );
+}
+
+/** SQL condition on `posts`: the public id is in the JSON array bound as `postIdsJson`. */
+export const isRequestedPost = sql`(
+    ${posts.publicId} IN (SELECT value FROM json_each(${sql.placeholder('postIdsJson')}))
+)`;

@@ -1,0 +1,62 @@
+import multipart from '@fastify/multipart';
+import fastifyStatic from '@fastify/static';
+import {
+    MAX_IMAGE_BYTES,
+    mediaKeySchema,
+    mediaQuerySchema,
+    uploadResponseSchema,
+} from '@shortroll/contracts/media';
+import { z } from 'zod';
+import type { App } from '../../http/App.ts';
+import { deleteMediaFilesJob } from './attachments.ts';
+import { getVisibleMedia } from './mediaAccess.ts';
+import { storeImage } from './uploads.ts';
+
+const uploadFormSchema = z.object({ file: z.instanceof(Buffer, { error: 'must be a file part' }) });
+
+export async function registerMediaModule(app: App): Promise<void> {
+    const { context } = app;
+    const { db, jobQueue, mediaStorage } = context;
+
+    await app.register(multipart, {
+        attachFieldsToBody: 'keyValues',
+        limits: { fileSize: MAX_IMAGE_BYTES, files: 2, fields: 1, fieldSize: 1024 },
+    });
+    await app.register(fastifyStatic, {
+        root: mediaStorage.rootDirectory,
+        serve: false,
+        cacheControl: false,
+        contentType: false,
+    });
+    jobQueue.registerHandler(deleteMediaFilesJob, ({ key }) => mediaStorage.deleteFiles(key));
+
+    app.post(
+        '/media',
+        {
+            config: { access: 'active', rateLimit: { max: 60, timeWindow: '1 minute' } },
+            schema: {
+                consumes: ['multipart/form-data'],
+                body: uploadFormSchema,
+                response: { 201: uploadResponseSchema },
+            },
+        },
+        async ({ viewer, body }, reply) =>
+            reply.code(201).send(await storeImage(context, viewer.id, body.file)),
+    );
+
+    app.get(
+        '/media/:key',
+        {
+            config: { access: 'session' },
+            schema: { params: z.object({ key: mediaKeySchema }), querystring: mediaQuerySchema },
+        },
+        ({ viewer, params, query }, reply) => {
+            const file = getVisibleMedia(db, viewer, params.key);
+            return reply
+                .type(file.contentType)
+                .header('cache-control', 'private, max-age=31536000, immutable')
+                .header('vary', 'Authorization')
+                .sendFile(mediaStorage.getRelativePath(file.key, query.size ?? 'full'));
+        },
+    );
+}

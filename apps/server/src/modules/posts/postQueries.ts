@@ -1,0 +1,62 @@
+import type { Post, PostPage } from '@shortroll/contracts/posts';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { cacheStatement, type Database } from '../../db/database.ts';
+import { actors } from '../../db/schema/actors.ts';
+import { posts } from '../../db/schema/posts.ts';
+import { isPostVisible } from '../../db/visibility.ts';
+import { requireFound } from '../../http/ApiError.ts';
+import {
+    decodePageToken,
+    isAfterPageKey,
+    LIST_PAGE_SIZE,
+    pageKeyParameters,
+} from '../../http/pagination.ts';
+import {
+    postProjection,
+    serializePost,
+    serializePostPage,
+    viewerIdParameter,
+} from './postProjection.ts';
+
+const isVisibleWithAuthor = and(eq(actors.id, posts.authorId), isPostVisible(viewerIdParameter));
+
+const getPostStatement = cacheStatement((db) =>
+    db
+        .select(postProjection)
+        .from(posts)
+        .innerJoin(actors, isVisibleWithAuthor)
+        .where(eq(posts.publicId, sql.placeholder('publicId')))
+        .prepare(),
+);
+
+const getAuthorPostsStatement = cacheStatement((db) =>
+    db
+        .select(postProjection)
+        .from(posts)
+        .innerJoin(actors, isVisibleWithAuthor)
+        .where(
+            and(
+                eq(posts.authorId, sql.placeholder('authorId')),
+                isAfterPageKey(posts.createdAt, posts.id, pageKeyParameters),
+            ),
+        )
+        .orderBy(desc(posts.createdAt), desc(posts.id))
+        .limit(LIST_PAGE_SIZE + 1)
+        .prepare(),
+);
+
+export function getPost(db: Database, viewerId: number, publicId: string): Post {
+    const row = getPostStatement(db).get({ viewerId, publicId });
+    return serializePost(requireFound(row, `post ${publicId}`));
+}
+
+export function listAuthorPosts(
+    db: Database,
+    viewerId: number,
+    authorId: number,
+    pageToken: string | undefined,
+): PostPage {
+    const pageKey = decodePageToken(pageToken);
+    const rows = getAuthorPostsStatement(db).all({ viewerId, authorId, ...pageKey });
+    return serializePostPage(rows, LIST_PAGE_SIZE);
+}

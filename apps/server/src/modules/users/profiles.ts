@@ -1,0 +1,28 @@
+import type { Profile } from '@shortroll/contracts/users';
+import { and, count, eq } from 'drizzle-orm';
+import type { Database } from '../../db/database.ts';
+import { posts } from '../../db/schema/posts.ts';
+import { countRelatedActors, getFollowState } from '../follows/followQueries.ts';
+import { getVisibleActor, serializeAuthor } from './actors.ts';
+
+function countPublishedPosts(db: Database, authorId: number): number {
+    const row = db
+        .select({ postCount: count() })
+        .from(posts)
+        .where(and(eq(posts.authorId, authorId), eq(posts.status, 'published')))
+        .get();
+    return row?.postCount ?? 0;
+}
+
+export function getProfile(db: Database, viewerId: number, publicId: string): Profile {
+    const actor = getVisibleActor(db, viewerId, publicId);
+    return {
+        ...serializeAuthor(actor),
+        bio: actor.bio,
+        isPrivate: actor.isPrivate,
+        postCount: countPublishedPosts(db, actor.id),
+        followerCount: countRelatedActors(db, actor.id, 'followers'),
+        followingCount: countRelatedActors(db, actor.id, 'following'),
+        followState: getFollowState(db, { followerId: viewerId, followeeId: actor.id }),
+    };
+}

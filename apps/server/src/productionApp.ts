@@ -1,0 +1,11 @@
+import { buildApp } from './app.ts';
+import { systemClock } from './clock.ts';
+import { parseConfig } from './config.ts';
+import { openDataDirectory } from './dataDirectory.ts';
+import type { App } from './http/App.ts';
+
+/** Builds the server with its real dependencies, configured by `environment`. */
+export function buildProductionApp(environment: NodeJS.ProcessEnv): Promise<App> {
+    const config = parseConfig(environment);
+    return buildApp({ config, clock: systemClock, ...openDataDirectory(config.DATA_DIRECTORY) });
+}
