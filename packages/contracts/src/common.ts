@@ -7,8 +7,7 @@ export const timestampSchema = z.iso.datetime({ offset: true });
 export const pageQuerySchema = z.object({ pageToken: z.string().max(100).optional() });
 export const nextPageTokenSchema = z.string().max(100).nullable();
 
-export const errorResponseSchema = z.object({ code: z.string(), message: z.string() });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+export type ErrorResponse = { code: string; message: string };
 
 export function countCodePoints(text: string): number {
     return Array.from(text).length;

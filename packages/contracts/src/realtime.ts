@@ -16,6 +16,4 @@ export type FrameSchema<TFrame extends Frame> = z.ZodType<TFrame> & {
 };
 
 export const authFrameSchema = z.object({ type: z.literal('auth'), token: z.string() });
-export const authAckFrameSchema = z.object({ type: z.literal('auth.ack') });
-export const pingFrameSchema = z.object({ type: z.literal('ping') });
 export const feedChangedFrameSchema = z.object({ type: z.literal('feed.changed') });

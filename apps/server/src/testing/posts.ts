@@ -15,6 +15,15 @@ export async function publishTestPost(author, fields = {}) {
     return (await sendPublishRequest(author, fields)).json();
 }
 
+/** Returns the posts in feed order, in which their captions are "Post 1", "Post 2" and so on. */
+export async function publishTestPosts(author, postCount) {
+    const posts = [];
+    for (let position = postCount; position > 0; position--) {
+        posts.unshift(await publishTestPost(author, { caption: `Post ${position}` }));
+    }
+    return posts;
+}
+
 /** Publishes through the service layer without an image file. Returns the post's public id. */
 export function insertTestPost({ app: { context }, actor }, createdAt = context.clock.now()) {
     const imageKey = randomBytes(16).toString('hex');

@@ -1,4 +1,10 @@
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { NotNull } from 'drizzle-orm';
+import {
+    integer,
+    type SQLiteIntegerBuilderInitial,
+    sqliteTable,
+    text,
+} from 'drizzle-orm/sqlite-core';
 
 /** Local members and remote accounts. Timestamps in every table are Unix milliseconds. */
 export const actors = sqliteTable('actors', {
@@ -27,8 +33,10 @@ export const retiredHandles = sqliteTable('retired_handles', {
     handleHash: text().primaryKey(),
 });
 
+export type ReferenceColumn = NotNull<SQLiteIntegerBuilderInitial<''>>;
+
 /** A required foreign key column whose row is deleted with the actor. */
-export function createActorReference() {
+export function createActorReference(): ReferenceColumn {
     return integer()
         .notNull()
         .references(() => actors.id, { onDelete: 'cascade' });

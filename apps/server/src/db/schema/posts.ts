@@ -1,5 +1,5 @@
 import { index, integer, primaryKey, sqliteTable, text, unique } from 'drizzle-orm/sqlite-core';
-import { createActorReference } from './actors.ts';
+import { createActorReference, type ReferenceColumn } from './actors.ts';
 
 export const posts = sqliteTable(
     'posts',
@@ -37,7 +37,7 @@ export const posts = sqliteTable(
 export type PostRow = typeof posts.$inferSelect;
 
 /** A required foreign key column whose row is deleted with the post. */
-export function createPostReference() {
+export function createPostReference(): ReferenceColumn {
     return integer()
         .notNull()
         .references(() => posts.id, { onDelete: 'cascade' });

@@ -1,0 +1,16 @@
+import type { Credentials, Session } from '@shortroll/contracts/auth';
+import { sendRequest } from './client';
+
+const LOGOUT_TIMEOUT_MS = 3000;
+
+export function signUp(credentials: Credentials): Promise<Session> {
+    return sendRequest('POST', '/auth/signup', { data: credentials });
+}
+
+export function logIn(credentials: Credentials): Promise<Session> {
+    return sendRequest('POST', '/auth/login', { data: credentials });
+}
+
+export function logOut(): Promise<void> {
+    return sendRequest('POST', '/auth/logout', { timeout: LOGOUT_TIMEOUT_MS });
+}

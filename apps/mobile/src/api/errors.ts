@@ -1,0 +1,31 @@
+import type { ErrorResponse } from '@shortroll/contracts/common';
+import { onlineManager } from '@tanstack/react-query';
+import { isAxiosError } from 'axios';
+
+const DEFAULT_ERROR_TEXT = 'Something went wrong. Please try again.';
+
+const ERROR_TEXTS_BY_CODE: Record<string, string> = {
+    ACCOUNT_SUSPENDED: 'Your account is suspended.',
+    EMAIL_TAKEN: 'That email already has an account. Try signing in.',
+    HANDLE_TAKEN: 'That handle is taken. Try another.',
+    INVALID_CREDENTIALS: "That email and password don't match.",
+    NOT_FOUND: "This isn't available anymore.",
+    PAYLOAD_TOO_LARGE: 'That photo is too large to share.',
+    RATE_LIMITED: 'Too many tries. Wait a minute and try again.',
+    UNSUPPORTED_MEDIA: "That file couldn't be read.",
+};
+
+/** The API error code, or undefined if the server sent no response. */
+export function getErrorCode(error: unknown): string | undefined {
+    return isAxiosError<ErrorResponse | undefined>(error) ? error.response?.data?.code : undefined;
+}
+
+/** Text for the member. The API's own message is technical and is never shown. */
+export function getErrorText(error: unknown): string {
+    if (isAxiosError(error) && !error.response) {
+        return onlineManager.isOnline()
+            ? "Can't reach Shortroll. Try again in a moment."
+            : "You're offline. Reconnect and try again.";
+    }
+    return ERROR_TEXTS_BY_CODE[getErrorCode(error) ?? ''] ?? DEFAULT_ERROR_TEXT;
+}

@@ -1,0 +1,20 @@
+import type { FollowState, UserPage } from '@shortroll/contracts/users';
+import { sendRequest } from './client';
+
+export type FollowRequestAnswer = 'accept' | 'decline';
+
+export function createFollow(userId: string): Promise<{ state: FollowState }> {
+    return sendRequest('PUT', `/users/${userId}/follow`);
+}
+
+export function deleteFollow(userId: string): Promise<void> {
+    return sendRequest('DELETE', `/users/${userId}/follow`);
+}
+
+export function listFollowRequests(pageToken: string | null): Promise<UserPage> {
+    return sendRequest('GET', '/follow-requests', { params: { pageToken } });
+}
+
+export function answerFollowRequest(userId: string, answer: FollowRequestAnswer): Promise<void> {
+    return sendRequest('POST', `/follow-requests/${userId}/${answer}`);
+}

@@ -1,0 +1,66 @@
+import type { Post } from '@shortroll/contracts/posts';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '@/hooks/useTheme';
+import { getPhotoLabel } from '@/lib/formatting';
+import { Button } from '../ui/Button';
+import { MediaImage } from '../ui/MediaImage';
+import { Touchable } from '../ui/Touchable';
+
+const MIN_ASPECT_RATIO = 2 / 3;
+
+type PostPhotoProps = {
+    post: Post;
+    hasFailed: boolean;
+    onPress: () => void;
+    onLoad: () => void;
+    onError: () => void;
+    onRetry: () => void;
+};
+
+/** Has its final height before the photo loads. A photo that does not fit is letterboxed. */
+export function PostPhoto({
+    post,
+    hasFailed,
+    onPress,
+    onLoad,
+    onError,
+    onRetry,
+}: PostPhotoProps): ReactNode {
+    const { tw } = useTheme();
+    const aspectRatio = Math.max(post.width / post.height, MIN_ASPECT_RATIO);
+
+    return (
+        <View style={tw`min-h-22 shrink overflow-hidden bg-surface`}>
+            {/* Sets the preferred height. On the container, aspectRatio would shrink the width too. */}
+            <View style={[tw`w-full`, { aspectRatio }]} />
+            <Touchable
+                aria-label={getPhotoLabel(post)}
+                onPress={onPress}
+                style={tw`absolute inset-0`}>
+                <MediaImage
+                    // expo-image requests a failed source again only when it is remounted.
+                    key={String(hasFailed)}
+                    testID="post-photo"
+                    mediaKey={post.imageKey}
+                    size="full"
+                    thumbhash={post.thumbhash}
+                    contentFit="contain"
+                    onLoad={onLoad}
+                    onError={onError}
+                    style={tw`flex-1`}
+                />
+            </Touchable>
+            {hasFailed && (
+                <View style={tw`absolute inset-0 items-center justify-center`}>
+                    <Button
+                        variant="secondary"
+                        icon="refresh"
+                        label="Reload photo"
+                        onPress={onRetry}
+                    />
+                </View>
+            )}
+        </View>
+    );
+}

@@ -1,0 +1,14 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
+import type { ColorName } from '@/constants/colors';
+import { useTheme } from '@/hooks/useTheme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+type IconProps = { name: IconName; size?: number; color?: ColorName };
+
+/** Decorative: the control or text beside it carries the accessibility label. */
+export function Icon({ name, size = 24, color = 'text' }: IconProps): ReactNode {
+    const { colors } = useTheme();
+    return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

@@ -1,0 +1,26 @@
+import type { Post } from '@shortroll/contracts/posts';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { getPost } from '@/api/posts';
+import { getPosts } from '@/lib/feed/feedList';
+import { syncListedPost, useFeedListStore } from '@/stores/feedListStore';
+import { markPostsSeen } from '@/stores/seenStore';
+
+/** The post of Post detail. It starts from the feed's copy, and opening it marks it seen. */
+export function usePost(postId: string): UseQueryResult<Post> {
+    const query = useQuery({
+        queryKey: ['posts', postId],
+        queryFn: () => getPost(postId),
+        initialData: () => getPosts(useFeedListStore.getState()).find(({ id }) => id === postId),
+    });
+    const post = query.data;
+
+    useEffect(() => {
+        if (post) {
+            markPostsSeen([post.id]);
+            syncListedPost(post);
+        }
+    }, [post]);
+
+    return query;
+}

@@ -1,0 +1,40 @@
+import { MAX_FEED_COUNT } from '@shortroll/contracts/feed';
+import type { Post } from '@shortroll/contracts/posts';
+import { differenceInMinutes, format, isThisYear, isToday, isYesterday } from 'date-fns';
+
+/** "1 photo", "2 photos". */
+export function formatQuantity(count: number, noun: string): string {
+    return `${formatCappedCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** The server stops counting at MAX_FEED_COUNT. */
+export function formatCappedCount(count: number): string {
+    return count >= MAX_FEED_COUNT ? `${MAX_FEED_COUNT - 1}+` : String(count);
+}
+
+/** "2:05 PM", "Yesterday, 6:40 PM", "Jan 3, 9:15 AM". */
+export function formatDateTime(timestamp: string): string {
+    if (isToday(timestamp)) {
+        return format(timestamp, 'p');
+    }
+    if (isYesterday(timestamp)) {
+        return format(timestamp, "'Yesterday', p");
+    }
+    return format(timestamp, isThisYear(timestamp) ? 'MMM d, p' : 'PP, p');
+}
+
+/** "12 minutes ago" within the last hour, otherwise as `formatDateTime`. */
+export function formatRecentTime(timestamp: string): string {
+    const ageInMinutes = differenceInMinutes(Date.now(), timestamp);
+    if (ageInMinutes < 1) {
+        return 'Just now';
+    }
+    return ageInMinutes < 60
+        ? `${formatQuantity(ageInMinutes, 'minute')} ago`
+        : formatDateTime(timestamp);
+}
+
+/** The screen reader's description of a post's photo. */
+export function getPhotoLabel(post: Post): string {
+    return post.altText ?? `Photo by ${post.author.displayName}`;
+}

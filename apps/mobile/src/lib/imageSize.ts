@@ -1,0 +1,10 @@
+import type { Size } from '@/services/types';
+
+/** Scales `size` down, never up, until it fits in `maxSize`. */
+export function fitWithin(size: Size, maxSize: Size): Size {
+    const scale = Math.min(1, maxSize.width / size.width, maxSize.height / size.height);
+    return {
+        width: Math.max(1, Math.round(size.width * scale)),
+        height: Math.max(1, Math.round(size.height * scale)),
+    };
+}

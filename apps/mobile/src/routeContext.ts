@@ -1,0 +1,2 @@
+/** The route files. Metro resolves this call at build time. */
+export const routeContext = require.context('./app');

@@ -1,0 +1,50 @@
+import { type Session, sessionSchema } from '@shortroll/contracts/auth';
+import { logOut } from '@/api/auth';
+import { queryClient } from '@/lib/queryClient';
+import type { DeviceServices, SecureStorage } from '@/services/types';
+import { useFeedListStore } from '@/stores/feedListStore';
+import { resetFeedView } from '@/stores/feedViewStore';
+import { useSeenStore } from '@/stores/seenStore';
+import { clearSession, useSessionStore } from '@/stores/sessionStore';
+import { sendSeenQueue } from './feedRequests';
+
+const SESSION_STORAGE_KEY = 'session';
+const ACCOUNT_STORES = [useFeedListStore, useSeenStore];
+
+/** Replaces all in-memory state with the account's own before any of its screens renders. */
+export async function startSession(session: Session): Promise<void> {
+    queryClient.removeQueries();
+    resetFeedView();
+    await Promise.all(ACCOUNT_STORES.map((store) => store.loadAccountState(session.user.id)));
+    useSessionStore.setState({ session });
+}
+
+export async function restoreSession(secureStorage: SecureStorage): Promise<void> {
+    const sessionJson = await secureStorage.getItem(SESSION_STORAGE_KEY);
+    if (sessionJson !== null) {
+        await startSession(sessionSchema.parse(JSON.parse(sessionJson)));
+    }
+}
+
+/** Writes each change of the session to `secureStorage`. Returns the unsubscriber. */
+export function persistSession(secureStorage: SecureStorage): () => void {
+    return useSessionStore.subscribe(({ session }) => {
+        void (session
+            ? secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session))
+            : secureStorage.removeItem(SESSION_STORAGE_KEY));
+    });
+}
+
+/** Ends the session on this device and deletes the account's caches and queues. */
+async function deleteLocalAccount(services: DeviceServices): Promise<void> {
+    clearSession();
+    queryClient.removeQueries();
+    ACCOUNT_STORES.forEach((store) => store.deleteAccountState());
+    await services.imageCache.clearImages();
+}
+
+export async function signOut(services: DeviceServices): Promise<void> {
+    // Both requests are best effort: signing out must also work offline.
+    await Promise.allSettled([sendSeenQueue().finally(logOut)]);
+    await deleteLocalAccount(services);
+}
