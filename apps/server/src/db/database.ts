@@ -24,15 +24,3 @@ export function openDatabase(filePath: string): Database {
 export function runInTransaction<TResult>(db: Database, operation: () => TResult): TResult {
     return db.$client.transaction(operation).immediate();
 }
-
-/** Returns a getter that calls `prepareStatement` once per database. */
-export function cacheStatement<TStatement>(
-    prepareStatement: (db: Database) => TStatement,
-): (db: Database) => TStatement {
-    const statements = new WeakMap<Database, TStatement>();
-    return (db) => {
-        const statement = statements.get(db) ?? prepareStatement(db);
-        statements.set(db, statement);
-        return statement;
-    };
-}

@@ -1,8 +1,8 @@
-import { type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 
 // Constants in these conditions are SQL literals: bound constants slow the feed query down.
 
-type ViewerId = number | Placeholder;
+type ViewerId = number | SQL;
 
 /** SQL condition on `actors`: the viewer may see this account. */
 export function isActorVisible(viewerId: ViewerId): SQL {
@@ -13,10 +13,11 @@ export function isActorVisible(viewerId: ViewerId): SQL {
             actors.is_remote = 0
             OR (SELECT viewer.federation_enabled FROM actors viewer WHERE viewer.id = ${viewerId})
         )
-        AND actors.id NOT IN (
-            SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
-            UNION ALL
-            SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId}
+        AND NOT EXISTS (
+            SELECT 1 FROM blocks WHERE blocker_id = ${viewerId} AND blocked_id = actors.id
+        )
+        AND NOT EXISTS (
+            SELECT 1 FROM blocks WHERE blocker_id = actors.id AND blocked_id = ${viewerId}
         )
     )`;
 }

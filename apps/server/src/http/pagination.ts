@@ -1,10 +1,13 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { createParameter } from '../db/statements.ts';
 import { ApiError } from './ApiError.ts';
 
 export const LIST_PAGE_SIZE = 30;
 
 /** Keyset position of a row. It stays valid after the row is deleted. */
 export type PageKey = { sortValue: number; id: number };
+
+type Page<TRow> = { rows: TRow[]; nextPageToken: string | null };
 
 /** Sorts after every row, so a descending list that starts here is complete. */
 const MAX_PAGE_KEY: PageKey = { sortValue: Number.MAX_SAFE_INTEGER, id: Number.MAX_SAFE_INTEGER };
@@ -26,8 +29,8 @@ function encodePageToken({ sortValue, id }: PageKey): string {
 
 /** For a prepared statement; bind them by spreading the result of `decodePageToken`. */
 export const pageKeyParameters = {
-    sortValue: sql.placeholder('sortValue'),
-    id: sql.placeholder('id'),
+    sortValue: createParameter('sortValue'),
+    id: createParameter('id'),
 };
 
 /** SQL condition: the row follows `pageKey` in a list sorted by both columns, descending. */
@@ -44,10 +47,15 @@ export function createPage<TRow>(
     rows: TRow[],
     pageSize: number,
     getPageKey: (row: TRow) => PageKey,
-): { rows: TRow[]; nextPageToken: string | null } {
+): Page<TRow> {
     const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
     return {
         rows: rows.slice(0, pageSize),
         nextPageToken: lastRow ? encodePageToken(getPageKey(lastRow)) : null,
     };
+}
+
+/** `createPage` for a list of LIST_PAGE_SIZE rows that is sorted by id alone. */
+export function createIdPage<TRow extends { id: number }>(rows: TRow[]): Page<TRow> {
+    return createPage(rows, LIST_PAGE_SIZE, (row) => ({ sortValue: 0, id: row.id }));
 }

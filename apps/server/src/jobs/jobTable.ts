@@ -1,7 +1,8 @@
 import { and, eq, inArray, lt, lte, notExists, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
-import { cacheStatement, type Database } from '../db/database.ts';
+import type { Database } from '../db/database.ts';
 import { type JobRow, jobs } from '../db/schema/jobs.ts';
+import { cacheStatement, createParameter } from '../db/statements.ts';
 
 const getDueJobsStatement = cacheStatement((db) => {
     const earlierJobs = alias(jobs, 'earlier_jobs');
@@ -14,9 +15,9 @@ const getDueJobsStatement = cacheStatement((db) => {
         .from(jobs)
         .where(
             and(
-                eq(jobs.type, sql.placeholder('type')),
+                eq(jobs.type, createParameter('type')),
                 eq(jobs.isLeased, false),
-                lte(jobs.runAt, sql.placeholder('now')),
+                lte(jobs.runAt, createParameter('now')),
                 notExists(predecessors),
             ),
         )

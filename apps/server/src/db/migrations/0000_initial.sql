@@ -7,6 +7,8 @@ CREATE TABLE `actors` (
 	`is_private` integer DEFAULT true NOT NULL,
 	`federation_enabled` integer DEFAULT false NOT NULL,
 	`role` text DEFAULT 'member' NOT NULL,
+	`local_following_count` integer DEFAULT 0 NOT NULL,
+	`remote_following_count` integer DEFAULT 0 NOT NULL,
 	`display_name` text DEFAULT '' NOT NULL,
 	`avatar_key` text,
 	`bio` text DEFAULT '' NOT NULL,
@@ -78,6 +80,7 @@ CREATE TABLE `follows` (
 ) WITHOUT ROWID;
 --> statement-breakpoint
 CREATE INDEX `follows_followee` ON `follows` (`followee_id`,`state`,`follower_id`);--> statement-breakpoint
+CREATE INDEX `follows_pending` ON `follows` (`follower_id`,`state`) WHERE state = 'pending';--> statement-breakpoint
 CREATE TABLE `jobs` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`type` text NOT NULL,

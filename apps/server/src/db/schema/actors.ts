@@ -21,6 +21,9 @@ export const actors = sqliteTable('actors', {
     role: text({ enum: ['member', 'moderator'] })
         .notNull()
         .default('member'),
+    /** Accepted follows by this actor, maintained by triggers. */
+    localFollowingCount: integer().notNull().default(0),
+    remoteFollowingCount: integer().notNull().default(0),
     displayName: text().notNull().default(''),
     avatarKey: text(),
     bio: text().notNull().default(''),

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createActorReference } from './actors.ts';
 
@@ -13,6 +14,9 @@ export const follows = sqliteTable(
     (table) => [
         primaryKey({ columns: [table.followerId, table.followeeId] }),
         index('follows_followee').on(table.followeeId, table.state, table.followerId),
+        index('follows_pending')
+            .on(table.followerId, table.state)
+            .where(sql`state = 'pending'`),
     ],
 );
 

@@ -1,12 +1,12 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { Session } from '@shortroll/contracts/auth';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { v7 as createUuidV7 } from 'uuid';
 import { DAY_MS } from '../../clock.ts';
 import type { AppContext } from '../../context.ts';
-import { cacheStatement } from '../../db/database.ts';
 import { type Actor, actors } from '../../db/schema/actors.ts';
 import { sessions } from '../../db/schema/auth.ts';
+import { cacheStatement, createParameter } from '../../db/statements.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { serializeCurrentUser } from '../users/actors.ts';
 
@@ -20,7 +20,7 @@ const getSessionStatement = cacheStatement((db) =>
         .select({ sessionId: sessions.id, lastUsedAt: sessions.lastUsedAt, viewer: actors })
         .from(sessions)
         .innerJoin(actors, eq(actors.id, sessions.actorId))
-        .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+        .where(eq(sessions.tokenHash, createParameter('tokenHash')))
         .prepare(),
 );
 

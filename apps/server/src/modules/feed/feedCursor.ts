@@ -1,8 +1,9 @@
 import type { FeedCursor } from '@shortroll/contracts/feed';
 import { eq, sql } from 'drizzle-orm';
 import { formatTimestamp } from '../../clock.ts';
-import { cacheStatement, type Database } from '../../db/database.ts';
+import type { Database } from '../../db/database.ts';
 import { feedCursors } from '../../db/schema/feed.ts';
+import { cacheStatement } from '../../db/statements.ts';
 import { viewerIdParameter } from '../posts/postProjection.ts';
 
 export type CursorPosition = { createdAt: number; postId: number; postPublicId: string };

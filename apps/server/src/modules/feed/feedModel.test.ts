@@ -108,6 +108,7 @@ async function assertGuarantees({ viewer, model, list }) {
         list.postIds.filter((id) => !visiblePostIds.includes(id)),
     );
     expect(status.summary.unseenCount).toBe(expectedPostIds.length);
+    expect(status.summary.followingCount).toBe(model.followedAuthors.size);
     expect(status.summary.cursor?.lastSeenPostId).toBe(model.getCursorPost()?.id);
 }
 

@@ -24,7 +24,7 @@ export function registerFeedModule(app: App): void {
     app.get(
         '/feed',
         { schema: { querystring: pageQuerySchema, response: { 200: feedPageSchema } } },
-        ({ viewer, query }) => getFeedPage(db, viewer.id, query.pageToken),
+        ({ viewer, query }) => getFeedPage(db, viewer, query.pageToken),
     );
 
     app.post(
@@ -42,6 +42,6 @@ export function registerFeedModule(app: App): void {
     app.post(
         '/feed/status',
         { schema: { body: feedStatusRequestSchema, response: { 200: feedStatusSchema } } },
-        ({ viewer, body }) => getFeedStatus(db, viewer.id, body),
+        ({ viewer, body }) => getFeedStatus(db, viewer, body),
     );
 }

@@ -1,11 +1,12 @@
 import { FEED_PAGE_SIZE, type FeedPage } from '@shortroll/contracts/feed';
 import { and } from 'drizzle-orm';
-import { cacheStatement, type Database } from '../../db/database.ts';
-import { actors } from '../../db/schema/actors.ts';
+import type { Database } from '../../db/database.ts';
+import { type Actor, actors } from '../../db/schema/actors.ts';
 import { feedEntries } from '../../db/schema/feed.ts';
 import { posts } from '../../db/schema/posts.ts';
+import { cacheStatement, createLiteralLimit } from '../../db/statements.ts';
 import { decodePageToken, isAfterPageKey, pageKeyParameters } from '../../http/pagination.ts';
-import { postProjection, serializePostPage } from '../posts/postProjection.ts';
+import { postProjection, createPostPage } from '../posts/postProjection.ts';
 import { getFeedSummary } from './feedSummary.ts';
 import { FEED_ORDER, isVisibleEntry } from './visibleEntries.ts';
 
@@ -22,15 +23,16 @@ const getUnseenPostsStatement = cacheStatement((db) =>
             ),
         )
         .orderBy(...FEED_ORDER)
-        .limit(FEED_PAGE_SIZE + 1)
+        .limit(createLiteralLimit(FEED_PAGE_SIZE + 1))
         .prepare(),
 );
 
 /** Returns a page of unseen posts. Reading changes no state. */
-export function getFeedPage(db: Database, viewerId: number, pageToken?: string): FeedPage {
-    const rows = getUnseenPostsStatement(db).all({ viewerId, ...decodePageToken(pageToken) });
+export function getFeedPage(db: Database, viewer: Actor, pageToken?: string): FeedPage {
+    const pageKey = decodePageToken(pageToken);
+    const rows = getUnseenPostsStatement(db).all({ viewerId: viewer.id, ...pageKey });
     return {
-        ...serializePostPage(rows, FEED_PAGE_SIZE),
-        summary: pageToken === undefined ? getFeedSummary(db, viewerId) : null,
+        ...createPostPage(rows, FEED_PAGE_SIZE),
+        summary: pageToken === undefined ? getFeedSummary(db, viewer) : null,
     };
 }

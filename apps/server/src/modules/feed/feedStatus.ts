@@ -1,9 +1,10 @@
 import { type FeedStatus, type FeedStatusRequest, MAX_FEED_COUNT } from '@shortroll/contracts/feed';
 import { and, eq, not } from 'drizzle-orm';
-import { cacheStatement, type Database } from '../../db/database.ts';
-import { actors } from '../../db/schema/actors.ts';
+import type { Database } from '../../db/database.ts';
+import { type Actor, actors } from '../../db/schema/actors.ts';
 import { feedEntries } from '../../db/schema/feed.ts';
 import { posts } from '../../db/schema/posts.ts';
+import { cacheStatement, createLiteralLimit } from '../../db/statements.ts';
 import { isPostVisibleInFeed } from '../../db/visibility.ts';
 import {
     decodePageToken,
@@ -31,7 +32,7 @@ const getNewPostsStatement = cacheStatement((db) =>
                 not(isRequestedPost),
             ),
         )
-        .limit(MAX_FEED_COUNT)
+        .limit(createLiteralLimit(MAX_FEED_COUNT))
         .prepare(),
 );
 
@@ -53,15 +54,15 @@ const getVisiblePostsStatement = cacheStatement((db) =>
 /** Compares the posts that the app holds with the viewer's feed. */
 export function getFeedStatus(
     db: Database,
-    viewerId: number,
+    viewer: Actor,
     { postIds, nextPageToken }: FeedStatusRequest,
 ): FeedStatus {
     const pageKey = nextPageToken === null ? END_OF_FEED_KEY : decodePageToken(nextPageToken);
-    const parameters = { viewerId, postIdsJson: JSON.stringify(postIds), ...pageKey };
+    const parameters = { viewerId: viewer.id, postIdsJson: JSON.stringify(postIds), ...pageKey };
     const visiblePosts = getVisiblePostsStatement(db).all(parameters);
     const visiblePostIds = new Set(visiblePosts.map((post) => post.publicId));
     return {
-        summary: getFeedSummary(db, viewerId),
+        summary: getFeedSummary(db, viewer),
         newPostCount: getNewPostsStatement(db).all(parameters).length,
         removedPostIds: [...new Set(postIds).difference(visiblePostIds)],
     };

@@ -1,10 +1,13 @@
 import { type FeedProgress, type FeedSummary, MAX_FEED_COUNT } from '@shortroll/contracts/feed';
-import { count } from 'drizzle-orm';
-import { cacheStatement, type Database } from '../../db/database.ts';
-import { actors } from '../../db/schema/actors.ts';
+import { and, count, eq, sql } from 'drizzle-orm';
+import type { Database } from '../../db/database.ts';
+import { type Actor, actors } from '../../db/schema/actors.ts';
 import { feedEntries } from '../../db/schema/feed.ts';
+import { follows } from '../../db/schema/follows.ts';
 import { posts } from '../../db/schema/posts.ts';
-import { countRelatedActors } from '../follows/followQueries.ts';
+import { cacheStatement, createLiteralLimit } from '../../db/statements.ts';
+import { isActorVisible } from '../../db/visibility.ts';
+import { viewerIdParameter } from '../posts/postProjection.ts';
 import { getFeedCursor } from './feedCursor.ts';
 import { FEED_ORDER, isVisibleEntry } from './visibleEntries.ts';
 
@@ -17,7 +20,7 @@ const getUnseenCountStatement = cacheStatement((db) => {
         .crossJoin(posts)
         .crossJoin(actors)
         .where(isVisibleEntry('unseen'))
-        .limit(MAX_FEED_COUNT)
+        .limit(createLiteralLimit(MAX_FEED_COUNT))
         .as('unseen_entries');
     return db.select({ unseenCount: count() }).from(unseenEntries).prepare();
 });
@@ -30,7 +33,23 @@ const getRecentlySeenStatement = cacheStatement((db) =>
         .crossJoin(actors)
         .where(isVisibleEntry('seen'))
         .orderBy(...FEED_ORDER)
-        .limit(RECENTLY_SEEN_POST_COUNT)
+        .limit(createLiteralLimit(RECENTLY_SEEN_POST_COUNT))
+        .prepare(),
+);
+
+const getPendingFollowCountStatement = cacheStatement((db) =>
+    db
+        .select({ followCount: count() })
+        .from(follows)
+        .crossJoin(actors)
+        .where(
+            and(
+                eq(follows.followerId, viewerIdParameter),
+                eq(follows.state, sql`'pending'`),
+                eq(actors.id, follows.followeeId),
+                isActorVisible(viewerIdParameter),
+            ),
+        )
         .prepare(),
 );
 
@@ -41,11 +60,12 @@ export function getFeedProgress(db: Database, viewerId: number): FeedProgress {
     };
 }
 
-export function getFeedSummary(db: Database, viewerId: number): FeedSummary {
+export function getFeedSummary(db: Database, viewer: Actor): FeedSummary {
+    const { id: viewerId, federationEnabled, localFollowingCount, remoteFollowingCount } = viewer;
     return {
         ...getFeedProgress(db, viewerId),
-        followingCount: countRelatedActors(db, viewerId, 'following'),
-        pendingFollowCount: countRelatedActors(db, viewerId, 'outgoingRequests'),
+        followingCount: localFollowingCount + (federationEnabled ? remoteFollowingCount : 0),
+        pendingFollowCount: getPendingFollowCountStatement(db).get({ viewerId })?.followCount ?? 0,
         recentlySeenPosts: getRecentlySeenStatement(db).all({ viewerId }),
     };
 }

@@ -1,9 +1,10 @@
 import type { FeedProgress } from '@shortroll/contracts/feed';
-import { and, eq, lte, sql } from 'drizzle-orm';
-import { cacheStatement, type Database, runInTransaction } from '../../db/database.ts';
+import { and, eq, lte } from 'drizzle-orm';
+import { type Database, runInTransaction } from '../../db/database.ts';
 import { actors } from '../../db/schema/actors.ts';
 import { feedEntries } from '../../db/schema/feed.ts';
 import { posts } from '../../db/schema/posts.ts';
+import { cacheStatement, createParameter } from '../../db/statements.ts';
 import { viewerIdParameter } from '../posts/postProjection.ts';
 import { advanceFeedCursor, type CursorPosition } from './feedCursor.ts';
 import { getFeedProgress } from './feedSummary.ts';
@@ -41,7 +42,7 @@ const getEntriesThroughStatement = cacheStatement((db) =>
         .where(
             and(
                 isVisibleEntry('unseen'),
-                lte(feedEntries.createdAt, sql.placeholder('throughCreatedAt')),
+                lte(feedEntries.createdAt, createParameter('throughCreatedAt')),
             ),
         )
         .orderBy(...FEED_ORDER)
@@ -54,7 +55,7 @@ const getMarkSeenStatement = cacheStatement((db) =>
         .set({ isSeen: true })
         .where(
             and(
-                eq(feedEntries.postId, sql.placeholder('postId')),
+                eq(feedEntries.postId, createParameter('postId')),
                 eq(feedEntries.userId, viewerIdParameter),
             ),
         )

@@ -2,6 +2,7 @@ import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import { actors } from '../../db/schema/actors.ts';
 import { feedEntries } from '../../db/schema/feed.ts';
 import { posts } from '../../db/schema/posts.ts';
+import { createParameter } from '../../db/statements.ts';
 import { isPostVisibleInFeed } from '../../db/visibility.ts';
 import { viewerIdParameter } from '../posts/postProjection.ts';
 
@@ -24,5 +25,5 @@ export function isVisibleEntry(seenState: 'seen' | 'unseen'): SQL | undefined {
 
 /** SQL condition on `posts`: the public id is in the JSON array bound as `postIdsJson`. */
 export const isRequestedPost = sql`(
-    ${posts.publicId} IN (SELECT value FROM json_each(${sql.placeholder('postIdsJson')}))
+    ${posts.publicId} IN (SELECT value FROM json_each(${createParameter('postIdsJson')}))
 )`;

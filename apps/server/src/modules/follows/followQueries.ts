@@ -5,8 +5,8 @@ import { actors } from '../../db/schema/actors.ts';
 import { follows } from '../../db/schema/follows.ts';
 import { isActorVisible } from '../../db/visibility.ts';
 import type { FollowPair } from '../../events.ts';
-import { createPage, decodePageToken, LIST_PAGE_SIZE } from '../../http/pagination.ts';
-import { serializeAuthor } from '../users/actors.ts';
+import { createIdPage, decodePageToken, LIST_PAGE_SIZE } from '../../http/pagination.ts';
+import { authorColumn } from '../users/authorColumn.ts';
 
 const INCOMING = { ownerColumn: follows.followeeId, relatedColumn: follows.followerId };
 const OUTGOING = { ownerColumn: follows.followerId, relatedColumn: follows.followeeId };
@@ -14,7 +14,6 @@ const RELATIONS = {
     followers: { ...INCOMING, state: 'accepted' },
     incomingRequests: { ...INCOMING, state: 'pending' },
     following: { ...OUTGOING, state: 'accepted' },
-    outgoingRequests: { ...OUTGOING, state: 'pending' },
 } as const;
 type Relation = keyof typeof RELATIONS;
 
@@ -55,16 +54,13 @@ export function listRelatedActors(
 ): UserPage {
     const { relatedColumn } = RELATIONS[relation];
     const rows = db
-        .select({ actor: actors })
+        .select({ id: actors.id, user: authorColumn })
         .from(follows)
         .innerJoin(actors, isRelatedActor(ownerId, relation))
         .where(lt(relatedColumn, decodePageToken(pageToken).id))
         .orderBy(desc(relatedColumn))
         .limit(LIST_PAGE_SIZE + 1)
         .all();
-    const page = createPage(rows, LIST_PAGE_SIZE, ({ actor }) => ({ sortValue: 0, id: actor.id }));
-    return {
-        users: page.rows.map(({ actor }) => serializeAuthor(actor)),
-        nextPageToken: page.nextPageToken,
-    };
+    const page = createIdPage(rows);
+    return { users: page.rows.map((row) => row.user), nextPageToken: page.nextPageToken };
 }

@@ -1,54 +1,44 @@
 import type { Post, PostPage } from '@shortroll/contracts/posts';
 import { sql } from 'drizzle-orm';
-import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
-import { formatTimestamp } from '../../clock.ts';
-import { actors } from '../../db/schema/actors.ts';
 import { posts } from '../../db/schema/posts.ts';
+import { createParameter } from '../../db/statements.ts';
 import { createPage } from '../../http/pagination.ts';
-import { serializeAuthor } from '../users/actors.ts';
+import { authorColumn, convertToJsonBoolean } from '../users/authorColumn.ts';
 
-export const viewerIdParameter = sql.placeholder('viewerId');
+export const viewerIdParameter = createParameter('viewerId');
 
-/** Columns of a `Post`. Select them from `posts` joined with its author, and bind `viewerId`. */
-export const postProjection = {
-    rowId: posts.id,
-    author: {
-        publicId: actors.publicId,
-        handle: actors.handle,
-        displayName: actors.displayName,
-        avatarKey: actors.avatarKey,
-        isRemote: actors.isRemote,
-    },
-    createdAt: posts.createdAt,
-    fields: {
-        id: posts.publicId,
-        caption: posts.caption,
-        altText: posts.altText,
-        imageKey: posts.imageKey,
-        width: posts.width,
-        height: posts.height,
-        thumbhash: posts.thumbhash,
-        filterId: posts.filterId,
-        filterIntensity: posts.filterIntensity,
-        originVerified: posts.originVerified,
-        ambientAudioKey: posts.ambientAudioKey,
-        voiceNoteKey: posts.voiceNoteKey,
-        visibility: posts.visibility,
-        likeCount: posts.likeCount,
-        commentCount: posts.commentCount,
-        isLiked: sql`EXISTS (
-            SELECT 1 FROM likes WHERE actor_id = ${viewerIdParameter} AND post_id = posts.id
-        )`.mapWith(Boolean),
-        isHidden: sql`posts.status = 'hidden'`.mapWith(Boolean),
-    },
-};
-type ProjectedPost = SelectResultFields<typeof postProjection>;
+const isLiked = sql`EXISTS (
+    SELECT 1 FROM likes WHERE likes.actor_id = ${viewerIdParameter} AND likes.post_id = posts.id
+)`;
 
-export function serializePost({ fields, author, createdAt }: ProjectedPost): Post {
-    return { ...fields, author: serializeAuthor(author), createdAt: formatTimestamp(createdAt) };
-}
+// One JSON column costs about half the CPU of 23 columns mapped by the driver and by Drizzle.
+const postColumn = sql`json_object(
+    'id', posts.public_id,
+    'author', ${authorColumn},
+    'createdAt', strftime('%FT%R:%fZ', posts.created_at / 1000.0, 'unixepoch'),
+    'caption', posts.caption,
+    'altText', posts.alt_text,
+    'imageKey', posts.image_key,
+    'width', posts.width,
+    'height', posts.height,
+    'thumbhash', posts.thumbhash,
+    'filterId', posts.filter_id,
+    'filterIntensity', posts.filter_intensity,
+    'originVerified', ${convertToJsonBoolean(sql`posts.origin_verified`)},
+    'ambientAudioKey', posts.ambient_audio_key,
+    'voiceNoteKey', posts.voice_note_key,
+    'visibility', posts.visibility,
+    'likeCount', posts.like_count,
+    'commentCount', posts.comment_count,
+    'isLiked', ${convertToJsonBoolean(isLiked)},
+    'isHidden', ${convertToJsonBoolean(sql`posts.status = 'hidden'`)}
+)`.mapWith((json: string): Post => JSON.parse(json));
 
-export function serializePostPage(rows: ProjectedPost[], pageSize: number): PostPage {
+/** Select from `posts` joined with its author in `actors`, and bind `viewerId`. */
+export const postProjection = { post: postColumn, rowId: posts.id, createdAt: posts.createdAt };
+type ProjectedPost = { post: Post; rowId: number; createdAt: number };
+
+export function createPostPage(rows: ProjectedPost[], pageSize: number): PostPage {
     const page = createPage(rows, pageSize, (row) => ({ sortValue: row.createdAt, id: row.rowId }));
-    return { posts: page.rows.map(serializePost), nextPageToken: page.nextPageToken };
+    return { posts: page.rows.map((row) => row.post), nextPageToken: page.nextPageToken };
 }

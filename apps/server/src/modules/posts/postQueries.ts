@@ -1,8 +1,9 @@
 import type { Post, PostPage } from '@shortroll/contracts/posts';
-import { and, desc, eq, sql } from 'drizzle-orm';
-import { cacheStatement, type Database } from '../../db/database.ts';
+import { and, desc, eq } from 'drizzle-orm';
+import type { Database } from '../../db/database.ts';
 import { actors } from '../../db/schema/actors.ts';
 import { posts } from '../../db/schema/posts.ts';
+import { cacheStatement, createLiteralLimit, createParameter } from '../../db/statements.ts';
 import { isPostVisible } from '../../db/visibility.ts';
 import { requireFound } from '../../http/ApiError.ts';
 import {
@@ -11,12 +12,7 @@ import {
     LIST_PAGE_SIZE,
     pageKeyParameters,
 } from '../../http/pagination.ts';
-import {
-    postProjection,
-    serializePost,
-    serializePostPage,
-    viewerIdParameter,
-} from './postProjection.ts';
+import { postProjection, createPostPage, viewerIdParameter } from './postProjection.ts';
 
 const isVisibleWithAuthor = and(eq(actors.id, posts.authorId), isPostVisible(viewerIdParameter));
 
@@ -25,7 +21,7 @@ const getPostStatement = cacheStatement((db) =>
         .select(postProjection)
         .from(posts)
         .innerJoin(actors, isVisibleWithAuthor)
-        .where(eq(posts.publicId, sql.placeholder('publicId')))
+        .where(eq(posts.publicId, createParameter('publicId')))
         .prepare(),
 );
 
@@ -36,18 +32,18 @@ const getAuthorPostsStatement = cacheStatement((db) =>
         .innerJoin(actors, isVisibleWithAuthor)
         .where(
             and(
-                eq(posts.authorId, sql.placeholder('authorId')),
+                eq(posts.authorId, createParameter('authorId')),
                 isAfterPageKey(posts.createdAt, posts.id, pageKeyParameters),
             ),
         )
         .orderBy(desc(posts.createdAt), desc(posts.id))
-        .limit(LIST_PAGE_SIZE + 1)
+        .limit(createLiteralLimit(LIST_PAGE_SIZE + 1))
         .prepare(),
 );
 
 export function getPost(db: Database, viewerId: number, publicId: string): Post {
     const row = getPostStatement(db).get({ viewerId, publicId });
-    return serializePost(requireFound(row, `post ${publicId}`));
+    return requireFound(row, `post ${publicId}`).post;
 }
 
 export function listAuthorPosts(
@@ -58,5 +54,5 @@ export function listAuthorPosts(
 ): PostPage {
     const pageKey = decodePageToken(pageToken);
     const rows = getAuthorPostsStatement(db).all({ viewerId, authorId, ...pageKey });
-    return serializePostPage(rows, LIST_PAGE_SIZE);
+    return createPostPage(rows, LIST_PAGE_SIZE);
 }

@@ -1,4 +1,4 @@
-import type { Author, CurrentUser } from '@shortroll/contracts/users';
+import type { CurrentUser } from '@shortroll/contracts/users';
 import { and, eq } from 'drizzle-orm';
 import { v7 as createUuidV7 } from 'uuid';
 import type { AppContext } from '../../context.ts';
@@ -28,19 +28,6 @@ export function getVisibleActor(db: Database, viewerId: number, publicId: string
         .where(and(eq(actors.publicId, publicId), isActorVisible(viewerId)))
         .get();
     return requireFound(actor, `user ${publicId}`);
-}
-
-export function serializeAuthor(
-    actor: Pick<Actor, 'publicId' | 'handle' | 'displayName' | 'avatarKey' | 'isRemote'>,
-): Author {
-    const handle = actor.handle ?? '';
-    return {
-        id: actor.publicId,
-        handle,
-        displayName: actor.displayName || handle,
-        avatarKey: actor.avatarKey,
-        isRemote: actor.isRemote,
-    };
 }
 
 export function serializeCurrentUser(actor: Actor): CurrentUser {

@@ -1,9 +1,12 @@
 import type { Profile } from '@shortroll/contracts/users';
 import { and, count, eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
+import { actors } from '../../db/schema/actors.ts';
 import { posts } from '../../db/schema/posts.ts';
+import { isActorVisible } from '../../db/visibility.ts';
+import { requireFound } from '../../http/ApiError.ts';
 import { countRelatedActors, getFollowState } from '../follows/followQueries.ts';
-import { getVisibleActor, serializeAuthor } from './actors.ts';
+import { authorColumn } from './authorColumn.ts';
 
 function countPublishedPosts(db: Database, authorId: number): number {
     const row = db
@@ -15,9 +18,14 @@ function countPublishedPosts(db: Database, authorId: number): number {
 }
 
 export function getProfile(db: Database, viewerId: number, publicId: string): Profile {
-    const actor = getVisibleActor(db, viewerId, publicId);
+    const row = db
+        .select({ actor: actors, author: authorColumn })
+        .from(actors)
+        .where(and(eq(actors.publicId, publicId), isActorVisible(viewerId)))
+        .get();
+    const { actor, author } = requireFound(row, `user ${publicId}`);
     return {
-        ...serializeAuthor(actor),
+        ...author,
         bio: actor.bio,
         isPrivate: actor.isPrivate,
         postCount: countPublishedPosts(db, actor.id),
