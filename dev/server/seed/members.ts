@@ -36,10 +36,10 @@ export async function seedMembers(context: AppContext): Promise<SeedMembers> {
     const connectedMembers = members.slice(0, -1);
     for (const follower of connectedMembers) {
         for (const followee of connectedMembers.filter((member) => member !== follower)) {
-            followActor(context, follower.id, followee);
+            followActor(context, follower.id, followee.publicId);
             acceptFollowRequest(context, { followerId: follower.id, followeeId: followee.id });
         }
     }
-    followActor(context, getCyclicItem(members, members.length - 1).id, mainMember);
+    followActor(context, getCyclicItem(members, members.length - 1).id, mainMember.publicId);
     return { mainMember, friends: connectedMembers.slice(1) };
 }

@@ -61,7 +61,7 @@ describe('a post to 1,100 followers', () => {
         await app.context.jobQueue.stop();
         runInTransaction(app.context.db, () => {
             followers = Array.from({ length: 1100 }, () => createTestUser(app));
-            followers.forEach(({ actor }) => followActor(app.context, actor.id, author.actor));
+            followers.forEach(({ actor }) => followActor(app.context, actor.id, author.id));
         });
         postId = insertTestPost(author);
     });

@@ -5,11 +5,17 @@ import type { Actor } from '../../db/schema/actors.ts';
 import { follows } from '../../db/schema/follows.ts';
 import type { FollowPair } from '../../events.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import { getVisibleActor } from '../users/actors.ts';
 import { getFollowState, matchFollow } from './followQueries.ts';
 
 /** Idempotent. A private or remote followee must accept before the follow takes effect. */
-export function followActor(context: AppContext, followerId: number, followee: Actor): FollowState {
+export function followActor(
+    context: AppContext,
+    followerId: number,
+    followeePublicId: string,
+): FollowState {
     const { db, clock, events } = context;
+    const followee = getVisibleActor(db, followerId, followeePublicId);
     if (followerId === followee.id) {
         throw new ApiError(400, 'INVALID_INPUT', "id must differ from the caller's own id");
     }

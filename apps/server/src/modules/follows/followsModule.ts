@@ -18,7 +18,7 @@ export function registerFollowsModule(app: App): void {
         '/users/:id/follow',
         { schema: { params: idParamsSchema, response: { 200: followResponseSchema } } },
         ({ viewer, params }) => ({
-            state: followActor(context, viewer.id, getVisibleActor(db, viewer.id, params.id)),
+            state: followActor(context, viewer.id, params.id),
         }),
     );
 
