@@ -6,6 +6,7 @@ import type { DomainEvents } from './events.ts';
 import type { JobQueue } from './jobs/JobQueue.ts';
 import type { MediaStorage } from './modules/media/MediaStorage.ts';
 import type { RealtimeHub } from './modules/realtime/RealtimeHub.ts';
+import type { WeatherSource } from './modules/weather/WeatherSource.ts';
 
 /** What an entry point passes to `buildApp`. */
 export interface AppDependencies {
@@ -13,6 +14,8 @@ export interface AppDependencies {
     db: Database;
     mediaStorage: MediaStorage;
     clock: Clock;
+    /** Without a source, the weather of every post stays empty. */
+    weatherSource?: WeatherSource;
 }
 
 /** The first parameter of every service function that needs more than the database. */

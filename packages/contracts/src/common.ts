@@ -4,6 +4,9 @@ export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const timestampSchema = z.iso.datetime({ offset: true });
 
+/** An idempotency key that the client chooses. */
+export const clientIdSchema = z.string().min(1).max(64);
+
 export const pageQuerySchema = z.object({ pageToken: z.string().max(100).optional() });
 export const nextPageTokenSchema = z.string().max(100).nullable();
 

@@ -40,3 +40,18 @@ export const postPageSchema = z.object({
     nextPageToken: nextPageTokenSchema,
 });
 export type PostPage = z.infer<typeof postPageSchema>;
+
+const photoDetailsSchema = z.object({
+    cameraMake: z.string().nullable(),
+    cameraModel: z.string().nullable(),
+    exposure: z.string().nullable(),
+    /** The camera's local time. Its UTC offset is withheld because it hints at the location. */
+    takenAt: z.iso.datetime({ local: true }).nullable(),
+    placeName: z.string().nullable(),
+    weatherSummary: z.string().nullable(),
+    temperatureC: z.number().nullable(),
+});
+export type PhotoDetails = z.infer<typeof photoDetailsSchema>;
+
+export const postWithDetailsSchema = postSchema.extend({ details: photoDetailsSchema });
+export type PostWithDetails = z.infer<typeof postWithDetailsSchema>;

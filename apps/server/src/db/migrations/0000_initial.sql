@@ -101,6 +101,7 @@ CREATE TABLE `media` (
 	`kind` text NOT NULL,
 	`content_type` text NOT NULL,
 	`image_properties` text,
+	`origin_hash` text,
 	`attachment_type` text,
 	`attachment_id` integer,
 	`created_at` integer NOT NULL,
@@ -110,6 +111,27 @@ CREATE TABLE `media` (
 CREATE UNIQUE INDEX `media_key_unique` ON `media` (`key`);--> statement-breakpoint
 CREATE INDEX `media_owner` ON `media` (`owner_id`);--> statement-breakpoint
 CREATE INDEX `media_attachment` ON `media` (`attachment_type`,`attachment_id`);--> statement-breakpoint
+CREATE TABLE `photo_details` (
+	`post_id` integer PRIMARY KEY NOT NULL,
+	`camera_make` text,
+	`camera_model` text,
+	`exposure` text,
+	`taken_at` text,
+	`lat` real,
+	`lng` real,
+	`place_name` text,
+	`weather_summary` text,
+	`temperature_c` real,
+	FOREIGN KEY (`post_id`) REFERENCES `posts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `used_origin_hashes` (
+	`origin_hash` text PRIMARY KEY NOT NULL,
+	`author_id` integer NOT NULL,
+	FOREIGN KEY (`author_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `used_origin_hashes_author` ON `used_origin_hashes` (`author_id`);--> statement-breakpoint
 CREATE TABLE `deleted_posts` (
 	`author_id` integer NOT NULL,
 	`client_id` text NOT NULL,

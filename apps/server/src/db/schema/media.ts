@@ -11,6 +11,8 @@ export const media = sqliteTable(
         contentType: text().notNull(),
         /** Null for audio. */
         imageProperties: text({ mode: 'json' }).$type<ImageProperties>(),
+        /** SHA-256 of the camera original, if the upload had a valid receipt. */
+        originHash: text(),
         /** Null until the upload is attached. */
         attachmentType: text({ enum: ['avatar', 'post', 'message'] }),
         /** Row id in `actors`, `posts` or `messages`, according to `attachmentType`. */

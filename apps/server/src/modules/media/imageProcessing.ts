@@ -1,10 +1,14 @@
 import { MAX_IMAGE_PIXELS } from '@shortroll/contracts/media';
-import sharp, { type Metadata } from 'sharp';
+import pLimit from 'p-limit';
+import sharp, { type Metadata, type Sharp, type SharpOptions } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import type { ImageProperties } from '../../db/schema/media.ts';
 import { ApiError } from '../../http/ApiError.ts';
 
 const MAX_STORED_SIDE_PIXELS = 2048;
+
+/** Optimised Huffman tables would triple the encoding time. */
+const JPEG_OPTIONS = { quality: 85, optimiseCoding: false };
 const THUMBNAIL_SIDE_PIXELS = 400;
 const THUMBHASH_SIDE_PIXELS = 32;
 
@@ -15,7 +19,11 @@ const END_OF_IMAGE_MARKER = Buffer.from([0xff, 0xd9]);
 // Uploads are decoded once, so the libvips operation cache would only retain memory.
 sharp.cache(false);
 
-export type ProcessedImage = { full: Buffer; thumbnail: Buffer; properties: ImageProperties };
+/** Bounds memory, and leaves libuv threads free for file reads and password hashing. */
+const limitDecoding = pLimit(2);
+
+type ImageInput = { data: Buffer; options: SharpOptions };
+type ProcessedImage = { full: Buffer; thumbnail: Buffer; properties: ImageProperties };
 
 function assertSupportedImage({ format, width, height }: Metadata): void {
     if (!['jpeg', 'png', 'webp'].includes(format)) {
@@ -39,34 +47,24 @@ function canStoreUnchanged(bytes: Buffer, metadata: Metadata): boolean {
     );
 }
 
-/** Returns an upright JPEG without EXIF, XMP or IPTC. */
-async function normalizeImage(
-    bytes: Buffer,
-): Promise<{ data: Buffer; info: { width: number; height: number } }> {
-    const image = sharp(bytes, { limitInputPixels: false });
-    const metadata = await image.metadata();
-    assertSupportedImage(metadata);
-    if (canStoreUnchanged(bytes, metadata)) {
-        return { data: bytes, info: metadata };
-    }
-    return image
+/** Decodes to upright, opaque sRGB pixels within MAX_STORED_SIDE_PIXELS, without metadata. */
+async function normalizeImage(bytes: Buffer): Promise<ImageInput> {
+    const { data, info } = await sharp(bytes)
         .autoOrient()
         .resize(MAX_STORED_SIDE_PIXELS, MAX_STORED_SIDE_PIXELS, {
             fit: 'inside',
             withoutEnlargement: true,
         })
         .flatten({ background: 'white' })
-        .jpeg({ quality: 88 })
+        .raw()
         .toBuffer({ resolveWithObject: true });
+    const { width, height, channels } = info;
+    return { data, options: { raw: { width, height, channels } } };
 }
 
-function createThumbnail(jpeg: Buffer): Promise<Buffer> {
-    return sharp(jpeg).resize(THUMBNAIL_SIDE_PIXELS, THUMBNAIL_SIDE_PIXELS).jpeg().toBuffer();
-}
-
-/** Decodes every scanline of `jpeg`, so it also rejects a truncated or corrupt file. */
-async function createThumbhash(jpeg: Buffer): Promise<string> {
-    const { data, info } = await sharp(jpeg)
+/** Decodes every scanline of `image`, so it also rejects a truncated or corrupt file. */
+async function createThumbhash(image: Sharp): Promise<string> {
+    const { data, info } = await image
         .resize(THUMBHASH_SIDE_PIXELS, THUMBHASH_SIDE_PIXELS, { fit: 'inside' })
         .ensureAlpha()
         .raw()
@@ -74,16 +72,35 @@ async function createThumbhash(jpeg: Buffer): Promise<string> {
     return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
 }
 
+async function createStoredImage(bytes: Buffer): Promise<ProcessedImage> {
+    const metadata = await sharp(bytes, { limitInputPixels: false }).metadata();
+    assertSupportedImage(metadata);
+    const isUnchanged = canStoreUnchanged(bytes, metadata);
+    const input = isUnchanged ? { data: bytes, options: {} } : await normalizeImage(bytes);
+    const openImage = (): Sharp => sharp(input.data, input.options);
+    const [{ width, height }, full, thumbnail, thumbhash] = await Promise.all([
+        openImage().metadata(),
+        isUnchanged ? bytes : openImage().jpeg(JPEG_OPTIONS).toBuffer(),
+        openImage().resize(THUMBNAIL_SIDE_PIXELS, THUMBNAIL_SIDE_PIXELS).jpeg().toBuffer(),
+        createThumbhash(openImage()),
+    ]);
+    return { full, thumbnail, properties: { width, height, thumbhash } };
+}
+
+export async function isDecodableImage(bytes: Buffer): Promise<boolean> {
+    try {
+        assertSupportedImage(await sharp(bytes).metadata());
+        await limitDecoding(() => createThumbhash(sharp(bytes)));
+        return true;
+    } catch {
+        return false;
+    }
+}
+
 /** Converts an upload to its stored form, or throws a 413 or 415. */
 export async function processImage(bytes: Buffer): Promise<ProcessedImage> {
     try {
-        const { data, info } = await normalizeImage(bytes);
-        const [thumbnail, thumbhash] = await Promise.all([
-            createThumbnail(data),
-            createThumbhash(data),
-        ]);
-        const properties = { width: info.width, height: info.height, thumbhash };
-        return { full: data, thumbnail, properties };
+        return await limitDecoding(() => createStoredImage(bytes));
     } catch (error) {
         throw error instanceof ApiError
             ? error

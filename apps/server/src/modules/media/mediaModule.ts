@@ -10,9 +10,14 @@ import { z } from 'zod';
 import type { App } from '../../http/App.ts';
 import { deleteMediaFilesJob } from './attachments.ts';
 import { getVisibleMedia } from './mediaAccess.ts';
-import { storeImage } from './uploads.ts';
+import { expireUpload, expireUploadJob, storeUpload } from './uploads.ts';
 
-const uploadFormSchema = z.object({ file: z.instanceof(Buffer, { error: 'must be a file part' }) });
+const filePartSchema = z.instanceof(Buffer, { error: 'must be a file part' });
+const uploadFormSchema = z.object({
+    file: filePartSchema,
+    originalFile: filePartSchema.optional(),
+    receipt: z.string().optional(),
+});
 
 export async function registerMediaModule(app: App): Promise<void> {
     const { context } = app;
@@ -29,6 +34,7 @@ export async function registerMediaModule(app: App): Promise<void> {
         contentType: false,
     });
     jobQueue.registerHandler(deleteMediaFilesJob, ({ key }) => mediaStorage.deleteFiles(key));
+    jobQueue.registerHandler(expireUploadJob, ({ key }) => expireUpload(context, key));
 
     app.post(
         '/media',
@@ -40,8 +46,8 @@ export async function registerMediaModule(app: App): Promise<void> {
                 response: { 201: uploadResponseSchema },
             },
         },
-        async ({ viewer, body }, reply) =>
-            reply.code(201).send(await storeImage(context, viewer.id, body.file)),
+        async ({ viewer, body: { file, ...originProof } }, reply) =>
+            reply.code(201).send(await storeUpload(context, viewer.id, file, originProof)),
     );
 
     app.get(
@@ -52,11 +58,12 @@ export async function registerMediaModule(app: App): Promise<void> {
         },
         ({ viewer, params, query }, reply) => {
             const file = getVisibleMedia(db, viewer, params.key);
+            const size = file.kind === 'image' && query.size ? query.size : 'full';
             return reply
                 .type(file.contentType)
                 .header('cache-control', 'private, max-age=31536000, immutable')
                 .header('vary', 'Authorization')
-                .sendFile(mediaStorage.getRelativePath(file.key, query.size ?? 'full'));
+                .sendFile(mediaStorage.getRelativePath(file.key, size));
         },
     );
 }

@@ -1,8 +1,10 @@
 import { idParamsSchema, pageQuerySchema } from '@shortroll/contracts/common';
-import { postPageSchema, postSchema } from '@shortroll/contracts/posts';
+import { postPageSchema, postSchema, postWithDetailsSchema } from '@shortroll/contracts/posts';
 import { captionUpdateSchema, publishRequestSchema } from '@shortroll/contracts/publishing';
 import type { App } from '../../http/App.ts';
 import { getVisibleActor } from '../users/actors.ts';
+import { lookUpWeather, lookUpWeatherJob } from '../weather/weatherLookup.ts';
+import { getPhotoDetails } from './photoDetails.ts';
 import { getOwnPostRow } from './postAccess.ts';
 import { deletePost, purgePost, purgePostJob } from './postDeletion.ts';
 import { getPost, listAuthorPosts } from './postQueries.ts';
@@ -14,6 +16,7 @@ export function registerPostsModule(app: App): void {
     const { db, jobQueue } = context;
 
     jobQueue.registerHandler(purgePostJob, ({ postId }) => purgePost(context, postId));
+    jobQueue.registerHandler(lookUpWeatherJob, ({ postId }) => lookUpWeather(context, postId));
 
     app.post(
         '/posts',
@@ -26,8 +29,11 @@ export function registerPostsModule(app: App): void {
 
     app.get(
         '/posts/:id',
-        { schema: { params: idParamsSchema, response: { 200: postSchema } } },
-        ({ viewer, params }) => getPost(db, viewer.id, params.id),
+        { schema: { params: idParamsSchema, response: { 200: postWithDetailsSchema } } },
+        ({ viewer, params }) => ({
+            ...getPost(db, viewer.id, params.id),
+            details: getPhotoDetails(db, params.id),
+        }),
     );
 
     app.patch(

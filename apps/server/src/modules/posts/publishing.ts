@@ -8,10 +8,23 @@ import type { ImageProperties } from '../../db/schema/media.ts';
 import { deletedPosts, type PostRow, posts } from '../../db/schema/posts.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { attachMedia, getImageProperties } from '../media/attachments.ts';
+import { claimOriginBadge } from '../media/originReceipts.ts';
+import { insertPhotoDetails } from './photoDetails.ts';
 
 type NewPost = Omit<typeof posts.$inferInsert, 'id' | 'publicId' | keyof ImageProperties>;
 
-/** Inserts a local or remote post and attaches `imageKey`, an upload of its author. */
+function attachPostMedia(db: Database, post: PostRow): void {
+    const ownerId = post.authorId;
+    const attachment = { attachmentType: 'post', attachmentId: post.id } as const;
+    attachMedia(db, { key: post.imageKey, ownerId, kind: 'image' }, attachment);
+    for (const key of [post.ambientAudioKey, post.voiceNoteKey]) {
+        if (key !== null) {
+            attachMedia(db, { key, ownerId, kind: 'audio' }, attachment);
+        }
+    }
+}
+
+/** Inserts a local or remote post and attaches its media, which must be uploads of its author. */
 export function insertPost({ db, clock, events }: AppContext, newPost: NewPost): PostRow {
     const { authorId, imageKey } = newPost;
     // A future timestamp from a remote server would keep the post at the top of every feed.
@@ -23,11 +36,7 @@ export function insertPost({ db, clock, events }: AppContext, newPost: NewPost):
             .values({ ...newPost, ...imageProperties, createdAt, publicId: createUuidV7() })
             .returning()
             .get();
-        attachMedia(
-            db,
-            { key: imageKey, ownerId: authorId, kind: 'image' },
-            { attachmentType: 'post', attachmentId: post.id },
-        );
+        attachPostMedia(db, post);
         events.emit('post.published', post);
         return post;
     });
@@ -53,18 +62,24 @@ function findPostByClientId(db: Database, authorId: number, clientId: string): P
 export function publishPost(
     context: AppContext,
     author: Actor,
-    request: PublishRequest,
+    { details, ...request }: PublishRequest,
 ): { post: PostRow; isCreated: boolean } {
     const existingPost = findPostByClientId(context.db, author.id, request.clientId);
     if (existingPost) {
         return { post: existingPost, isCreated: false };
     }
-    const post = insertPost(context, {
-        ...request,
-        altText: request.altText || null,
-        authorId: author.id,
-        visibility: author.isPrivate ? 'followers' : 'public',
-        createdAt: context.clock.now(),
+    return runInTransaction(context.db, () => {
+        const post = insertPost(context, {
+            ...request,
+            altText: request.altText || null,
+            authorId: author.id,
+            visibility: author.isPrivate ? 'followers' : 'public',
+            originVerified: claimOriginBadge(context.db, request.imageKey),
+            createdAt: context.clock.now(),
+        });
+        if (details) {
+            insertPhotoDetails(context, post.id, details);
+        }
+        return { post, isCreated: true };
     });
-    return { post, isCreated: true };
 }
