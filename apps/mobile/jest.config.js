@@ -18,7 +18,13 @@ module.exports = {
         preset: `jest-expo/${platform}`,
         resolver: 'react-native-worklets/jest/resolver',
         moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-        setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+        // Loads CanvasKit, so Skia renders real pixels.
+        testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+        testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+        setupFilesAfterEnv: [
+            '@shopify/react-native-skia/jestSetup.js',
+            '<rootDir>/src/testing/setup.ts',
+        ],
         transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     })),
 };

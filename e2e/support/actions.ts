@@ -51,3 +51,17 @@ export async function scrollToCaughtUpCard(page) {
     await scrollFeedTo(page, getCaughtUpCard(page));
     await scrollFeedBy(page, 1000);
 }
+
+export async function takePhoto(page) {
+    await openTab(page, 'Capture');
+    await getButton(page, 'Take photo').click();
+}
+
+/** Presses Publish on the Extras step and returns the created post. */
+export async function publishDraft(page) {
+    const publication = page.waitForResponse(
+        (response) => response.url().endsWith('/posts') && response.status() === 201,
+    );
+    await getButton(page, 'Publish').click();
+    return (await publication).json();
+}

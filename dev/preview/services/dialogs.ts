@@ -20,6 +20,8 @@ function showDialog(title: string, message: string, buttons: DialogButton[]): vo
 }
 
 export const dialogs: Dialogs = {
+    openSystemSettings: () =>
+        showDialog('Settings', 'A phone opens its system settings here.', [{ label: 'OK' }]),
     showMessage: (title, message) => showDialog(title, message, [{ label: 'OK' }]),
     showOptions: ({ title, message = '', options }) =>
         showDialog(title, message, [...options, { label: 'Cancel' }]),

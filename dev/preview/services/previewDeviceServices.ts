@@ -2,6 +2,7 @@ import { photoLibrary } from '@/services/photoLibrary';
 import type { DeviceServices, RemoteFile } from '@/services/types';
 import { deviceState } from './deviceState';
 import { dialogs } from './dialogs';
+import { fakeAudio, fakeCamera, fakeLocation } from './fakeSensors';
 import { files } from './files';
 
 /** Fills the HTTP cache. expo-image's browser prefetch omits the request headers. */
@@ -16,6 +17,9 @@ export const previewDeviceServices: DeviceServices = {
     dialogs,
     files,
     photoLibrary,
+    audio: fakeAudio,
+    camera: fakeCamera,
+    location: fakeLocation,
     haptics: { playSelection() {}, playLightImpact() {} },
     // The HTTP cache varies on the Authorization header, so it needs no clearing.
     imageCache: { prefetchImage, async clearImages() {} },

@@ -6,6 +6,7 @@ const DEFAULT_ERROR_TEXT = 'Something went wrong. Please try again.';
 
 const ERROR_TEXTS_BY_CODE: Record<string, string> = {
     ACCOUNT_SUSPENDED: 'Your account is suspended.',
+    AUDIO_TOO_LONG: 'Recordings can be up to 30 seconds.',
     EMAIL_TAKEN: 'That email already has an account. Try signing in.',
     HANDLE_TAKEN: 'That handle is taken. Try another.',
     INVALID_CREDENTIALS: "That email and password don't match.",
@@ -18,6 +19,15 @@ const ERROR_TEXTS_BY_CODE: Record<string, string> = {
 /** The API error code, or undefined if the server sent no response. */
 export function getErrorCode(error: unknown): string | undefined {
     return isAxiosError<ErrorResponse | undefined>(error) ? error.response?.data?.code : undefined;
+}
+
+/** Whether the same request can succeed later. A 401 can, after the member signs in again. */
+export function isTransientError(error: unknown): boolean {
+    if (!isAxiosError(error)) {
+        return false;
+    }
+    const status = error.response?.status;
+    return status === undefined || status >= 500 || [401, 408, 429].includes(status);
 }
 
 /** Text for the member. The API's own message is technical and is never shown. */

@@ -1,4 +1,4 @@
-import type { Post, PostPage } from '@shortroll/contracts/posts';
+import type { Post, PostPage, PostWithDetails } from '@shortroll/contracts/posts';
 import type { PublishRequest } from '@shortroll/contracts/publishing';
 import { sendRequest } from './client';
 
@@ -6,8 +6,16 @@ export function publishPost(request: PublishRequest): Promise<Post> {
     return sendRequest('POST', '/posts', { data: request });
 }
 
-export function getPost(postId: string): Promise<Post> {
+export function getPost(postId: string): Promise<PostWithDetails> {
     return sendRequest('GET', `/posts/${postId}`);
+}
+
+export function updateCaption(postId: string, caption: string): Promise<Post> {
+    return sendRequest('PATCH', `/posts/${postId}`, { data: { caption } });
+}
+
+export function deletePost(postId: string): Promise<void> {
+    return sendRequest('DELETE', `/posts/${postId}`);
 }
 
 export function listUserPosts(userId: string, pageToken: string | null): Promise<PostPage> {

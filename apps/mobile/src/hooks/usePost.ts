@@ -1,4 +1,4 @@
-import type { Post } from '@shortroll/contracts/posts';
+import type { PhotoDetails, Post } from '@shortroll/contracts/posts';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { getPost } from '@/api/posts';
@@ -6,9 +6,12 @@ import { getPosts } from '@/lib/feed/feedList';
 import { syncListedPost, useFeedListStore } from '@/stores/feedListStore';
 import { markPostsSeen } from '@/stores/seenStore';
 
+/** `details` is absent while the post is the feed's copy. */
+export type OpenedPost = Post & { details?: PhotoDetails };
+
 /** The post of Post detail. It starts from the feed's copy, and opening it marks it seen. */
-export function usePost(postId: string): UseQueryResult<Post> {
-    const query = useQuery({
+export function usePost(postId: string): UseQueryResult<OpenedPost> {
+    const query = useQuery<OpenedPost>({
         queryKey: ['posts', postId],
         queryFn: () => getPost(postId),
         initialData: () => getPosts(useFeedListStore.getState()).find(({ id }) => id === postId),

@@ -1,7 +1,9 @@
-import { Alert, type AlertButton } from 'react-native';
+import { Alert, type AlertButton, Linking } from 'react-native';
 import type { Dialogs } from './types';
 
 export const dialogs: Dialogs = {
+    openSystemSettings: () => void Linking.openSettings(),
+
     showMessage(title, message) {
         Alert.alert(title, message);
     },

@@ -1,3 +1,5 @@
+import type { ComponentType, Ref } from 'react';
+
 export type ImageFile = { uri: string; width: number; height: number };
 export type Size = { width: number; height: number };
 export type RemoteFile = { uri: string; headers: Record<string, string> };
@@ -18,6 +20,7 @@ export interface DeviceState {
 export type MenuOption = { label: string; isDestructive?: boolean; onSelect: () => void };
 
 export interface Dialogs {
+    openSystemSettings(): void;
     showMessage(title: string, message: string): void;
     /** Offers up to two options and Cancel; an Android alert has three buttons. */
     showOptions(dialog: { title: string; message?: string; options: MenuOption[] }): void;
@@ -41,7 +44,63 @@ export interface PhotoLibrary {
     convertToJpeg(uri: string, maxSize: Size): Promise<ImageFile>;
 }
 
+export type CameraHandle = {
+    /** Resolves to the URI of an unmodified JPEG with its EXIF. */
+    capturePhoto(options: { isFlashOn: boolean }): Promise<string>;
+};
+
+export type CameraViewProps = {
+    ref: Ref<CameraHandle>;
+    facing: 'front' | 'back';
+    isActive: boolean;
+    onUnavailable: () => void;
+};
+
+export interface Camera {
+    hasPermission(): boolean;
+    requestPermission(): Promise<boolean>;
+    CameraView: ComponentType<CameraViewProps>;
+}
+
+export type RecorderHandle = { stopRecording(): void };
+
+export type RecorderProps = {
+    ref: Ref<RecorderHandle>;
+    maxDurationSeconds: number;
+    /** Receives the URI of an AAC clip, or null if the recording failed. */
+    onFinish: (uri: string | null) => void;
+};
+
+export type AudioSource = { uri: string; headers?: Record<string, string> };
+
+export interface Audio {
+    requestMicrophonePermission(): Promise<boolean>;
+    /** Renders nothing. Records from the moment it mounts. */
+    Recorder: ComponentType<RecorderProps>;
+    /** Returns a function that stops the playback and releases the player. */
+    playClip(source: AudioSource, onEnd: (hasFailed: boolean) => void): () => void;
+}
+
+export type Coordinates = { lat: number; lng: number };
+
+export interface Location {
+    requestPermission(): Promise<boolean>;
+    getPosition(): Promise<Coordinates>;
+    /** Resolves to "Town, Country" from the device's geocoder. */
+    getPlaceName(coordinates: Coordinates): Promise<string | null>;
+}
+
 export interface Files {
+    readBytes(uri: string): Promise<Uint8Array<ArrayBuffer>>;
+    /** Resolves to the hex SHA-256 of `bytes`. */
+    hashBytes(bytes: Uint8Array<ArrayBuffer>): Promise<string>;
+    /**
+     * Writes to durable storage and resolves to a file id. Persist the id, not the URI: iOS moves
+     * the app's directory on each update.
+     */
+    storeBytes(bytes: Uint8Array, extension: 'jpg' | 'm4a'): Promise<string>;
+    getStoredUri(fileId: string): string;
+    deleteStoredFile(fileId: string): void;
     appendToForm(form: FormData, fieldName: string, uri: string): Promise<void>;
 }
 
@@ -54,4 +113,7 @@ export interface DeviceServices {
     imageCache: ImageCache;
     photoLibrary: PhotoLibrary;
     files: Files;
+    camera: Camera;
+    audio: Audio;
+    location: Location;
 }

@@ -2,19 +2,22 @@ import { type Session, sessionSchema } from '@shortroll/contracts/auth';
 import { logOut } from '@/api/auth';
 import { queryClient } from '@/lib/queryClient';
 import type { DeviceServices, SecureStorage } from '@/services/types';
+import { resetDraft } from '@/stores/draftStore';
 import { useFeedListStore } from '@/stores/feedListStore';
 import { resetFeedView } from '@/stores/feedViewStore';
 import { useSeenStore } from '@/stores/seenStore';
 import { clearSession, useSessionStore } from '@/stores/sessionStore';
+import { removeQueuedPost, useUploadQueueStore } from '@/stores/uploadQueueStore';
 import { sendSeenQueue } from './feedRequests';
 
 const SESSION_STORAGE_KEY = 'session';
-const ACCOUNT_STORES = [useFeedListStore, useSeenStore];
+const ACCOUNT_STORES = [useFeedListStore, useSeenStore, useUploadQueueStore];
 
 /** Replaces all in-memory state with the account's own before any of its screens renders. */
 export async function startSession(session: Session): Promise<void> {
     queryClient.removeQueries();
     resetFeedView();
+    resetDraft();
     await Promise.all(ACCOUNT_STORES.map((store) => store.loadAccountState(session.user.id)));
     useSessionStore.setState({ session });
 }
@@ -39,6 +42,9 @@ export function persistSession(secureStorage: SecureStorage): () => void {
 async function deleteLocalAccount(services: DeviceServices): Promise<void> {
     clearSession();
     queryClient.removeQueries();
+    for (const post of useUploadQueueStore.getState().posts) {
+        removeQueuedPost(services.files, post);
+    }
     ACCOUNT_STORES.forEach((store) => store.deleteAccountState());
     await services.imageCache.clearImages();
 }

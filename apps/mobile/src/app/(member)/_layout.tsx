@@ -4,6 +4,7 @@ import { HEADER_OPTIONS } from '@/components/navigation/screenOptions';
 import { SessionBoundary } from '@/contexts/SessionContext';
 import { useSeenQueueFlush } from '@/hooks/feed/useSeenQueueFlush';
 import { useRealtimeConnection } from '@/hooks/useRealtime';
+import { useUploadQueue } from '@/hooks/useUploadQueue';
 
 /** Keeps the tabs below a screen that a link opens, so that Back has a destination. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -12,6 +13,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 function BackgroundTasks(): null {
     useRealtimeConnection();
     useSeenQueueFlush();
+    useUploadQueue();
     return null;
 }
 
@@ -20,8 +22,15 @@ export default function MemberLayout(): ReactNode {
         <SessionBoundary>
             <Stack screenOptions={HEADER_OPTIONS}>
                 <Stack.Screen name="(tabs)" options={{ title: 'Shortroll', headerShown: false }} />
+                <Stack.Screen name="compose/extras" options={{ title: 'New post' }} />
+                {/* On iOS, the swipe-back gesture would compete with the intensity slider. */}
+                <Stack.Screen
+                    name="compose/filter"
+                    options={{ title: 'Filter', gestureEnabled: false }}
+                />
                 <Stack.Screen name="edit-profile" options={{ title: 'Edit profile' }} />
                 <Stack.Screen name="notifications" options={{ title: 'Notifications' }} />
+                <Stack.Screen name="posts/[id]/edit" options={{ title: 'Edit caption' }} />
                 <Stack.Screen name="posts/[id]/index" options={{ title: 'Photo' }} />
                 <Stack.Screen name="settings/index" options={{ title: 'Settings' }} />
                 <Stack.Screen name="users/[id]" options={{ title: 'Profile' }} />

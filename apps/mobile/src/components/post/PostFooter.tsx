@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useLikeToggle } from '@/hooks/useLikeToggle';
 import { useTheme } from '@/hooks/useTheme';
 import { formatQuantity } from '@/lib/formatting';
+import { MediaAudioButton } from '../audio/AudioButton';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
@@ -47,6 +48,12 @@ export function PostFooter({
                     <Icon name="chatbubble-outline" />
                     <Typography>{post.commentCount}</Typography>
                 </Touchable>
+                {post.ambientAudioKey && (
+                    <MediaAudioButton label="Sound" mediaKey={post.ambientAudioKey} />
+                )}
+                {post.voiceNoteKey && (
+                    <MediaAudioButton label="Voice note" mediaKey={post.voiceNoteKey} />
+                )}
                 {children}
             </View>
             {post.caption !== '' && (

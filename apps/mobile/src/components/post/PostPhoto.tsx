@@ -1,5 +1,5 @@
 import type { Post } from '@shortroll/contracts/posts';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { getPhotoLabel } from '@/lib/formatting';
@@ -62,5 +62,19 @@ export function PostPhoto({
                 </View>
             )}
         </View>
+    );
+}
+
+/** A `PostPhoto` that tracks its own failure, for screens outside the feed. */
+export function RetryablePostPhoto(props: Pick<PostPhotoProps, 'post' | 'onPress'>): ReactNode {
+    const [hasFailed, setHasFailed] = useState(false);
+    return (
+        <PostPhoto
+            {...props}
+            hasFailed={hasFailed}
+            onLoad={() => setHasFailed(false)}
+            onError={() => setHasFailed(true)}
+            onRetry={() => setHasFailed(false)}
+        />
     );
 }

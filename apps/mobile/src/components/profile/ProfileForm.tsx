@@ -5,13 +5,12 @@ import {
     profileFieldsSchema,
 } from '@shortroll/contracts/users';
 import { useIsMutating } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { Controller, useForm, useFormState } from 'react-hook-form';
 import { getErrorCode, getErrorText } from '@/api/errors';
 import { useSession } from '@/contexts/SessionContext';
 import { useProfileUpdate } from '@/hooks/useCurrentUser';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { useFormDismissal } from '@/hooks/useFormDismissal';
 import { Button } from '../ui/Button';
 import { FormError } from '../ui/FormError';
 import { RowGroup } from '../ui/RowGroup';
@@ -34,13 +33,8 @@ export function ProfileForm({ mode }: { mode: 'setup' | 'edit' }): ReactNode {
     const { isDirty } = useFormState({ control });
     const isHandleTaken = getErrorCode(update.error) === 'HANDLE_TAKEN';
 
-    useDiscardConfirmation(!isSetup && isDirty && !update.isSuccess);
-
-    useEffect(() => {
-        if (!isSetup && update.isSuccess) {
-            router.back();
-        }
-    }, [isSetup, update.isSuccess]);
+    // After Profile setup, the root layout opens the Feed.
+    useFormDismissal({ isDirty: !isSetup && isDirty, isSaved: !isSetup && update.isSuccess });
 
     useEffect(() => {
         if (isHandleTaken) {

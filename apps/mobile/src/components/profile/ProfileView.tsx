@@ -8,6 +8,7 @@ import { useSession } from '@/contexts/SessionContext';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { getPhotoLabel } from '@/lib/formatting';
 import { queryClient } from '@/lib/queryClient';
+import { UploadQueueView } from '../capture/UploadQueueView';
 import { PostThumbnail } from '../post/PostThumbnail';
 import { PagedList } from '../ui/PagedList';
 import { QueryView } from '../ui/QueryView';
@@ -51,7 +52,10 @@ export function ProfileView({ userId }: { userId: string }): ReactNode {
                         query={postsQuery}
                         numColumns={3}
                         ListHeaderComponent={
-                            <ProfileSummary profile={profile} isOwnProfile={isOwnProfile} />
+                            <>
+                                <ProfileSummary profile={profile} isOwnProfile={isOwnProfile} />
+                                {isOwnProfile && <UploadQueueView />}
+                            </>
                         }
                         renderItem={(post) => (
                             <PostThumbnail post={post} label={getPhotoLabel(post)} />

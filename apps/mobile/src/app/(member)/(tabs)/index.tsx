@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { UploadQueueView } from '@/components/capture/UploadQueueView';
 import { ConnectionBanner } from '@/components/feed/ConnectionBanner';
 import { FeedHeader } from '@/components/feed/FeedHeader';
 import { FeedListView } from '@/components/feed/FeedListView';
@@ -30,6 +31,10 @@ export default function FeedScreen(): ReactNode {
             <FeedHeader feed={feed} />
             <View style={tw`flex-1`}>
                 <FeedListView feed={feed} finalRow={finalRow} />
+                {/* Floats over the list, so a finished upload moves nothing. */}
+                <View style={tw`absolute inset-x-0 top-0`}>
+                    <UploadQueueView maxPostCount={1} />
+                </View>
                 {feed.rows.length > 0 && <NewPostsButton />}
                 <ConnectionBanner />
             </View>

@@ -1,7 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { FeedCard } from '@/components/feed/FeedCard';
+import { PostDetailCard } from '@/components/post/PostDetailCard';
+import { PostMenuButton } from '@/components/post/PostMenuButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { usePost } from '@/hooks/usePost';
 
@@ -12,7 +13,8 @@ export default function PostDetailScreen(): ReactNode {
         <QueryView query={query}>
             {(post) => (
                 <ScrollView>
-                    <FeedCard post={post} hasUnseenLabel={false} maxHeight={undefined} />
+                    <Stack.Screen options={{ headerRight: () => <PostMenuButton post={post} /> }} />
+                    <PostDetailCard post={post} query={query} onCommentsPress={query.refetch} />
                 </ScrollView>
             )}
         </QueryView>
