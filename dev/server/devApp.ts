@@ -4,6 +4,7 @@ import { type Clock, systemClock } from '@shortroll/server/clock';
 import type { Config } from '@shortroll/server/config';
 import { openDataDirectory } from '@shortroll/server/dataDirectory';
 import type { App } from '@shortroll/server/http/App';
+import { createIdentityVerifiers } from '@shortroll/server/modules/auth/identityVerifier';
 import { FakeWeatherSource } from './FakeWeatherSource.ts';
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
@@ -13,6 +14,7 @@ export async function buildDevApp(config: Config, clock: Clock = systemClock): P
     const app = await buildApp({
         config,
         clock,
+        identityVerifiers: createIdentityVerifiers(config),
         weatherSource: new FakeWeatherSource(),
         ...openDataDirectory(config.DATA_DIRECTORY),
     });

@@ -14,6 +14,11 @@ import { registerPostsModule } from './modules/posts/postsModule.ts';
 import { RealtimeHub } from './modules/realtime/RealtimeHub.ts';
 import { registerRealtimeModule } from './modules/realtime/realtimeModule.ts';
 import { registerSearchModule } from './modules/search/searchModule.ts';
+import { registerCommentsModule } from './modules/comments/commentsModule.ts';
+import { registerNotificationsModule } from './modules/notifications/notificationsModule.ts';
+import { registerModerationModule } from './modules/moderation/moderationModule.ts';
+import { registerAccountsModule } from './modules/accounts/accountsModule.ts';
+import { registerDiagnosticsModule } from './modules/diagnostics/diagnosticsModule.ts';
 import { registerUsersModule } from './modules/users/usersModule.ts';
 
 /** Builds the server. Jobs run from `app.ready()` on, and `app.close()` closes the database. */
@@ -38,6 +43,11 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
     registerPostsModule(app);
     registerLikesModule(app);
     registerFeedModule(app);
+    registerCommentsModule(app);
+    registerNotificationsModule(app);
+    registerModerationModule(app);
+    registerAccountsModule(app);
+    registerDiagnosticsModule(app);
 
     app.addHook('onReady', () => jobQueue.start());
     app.addHook('onClose', async () => {

@@ -4,6 +4,7 @@ import type { Config } from './config.ts';
 import type { Database } from './db/database.ts';
 import type { DomainEvents } from './events.ts';
 import type { JobQueue } from './jobs/JobQueue.ts';
+import type { IdentityVerifiers } from './modules/auth/identityVerifier.ts';
 import type { MediaStorage } from './modules/media/MediaStorage.ts';
 import type { RealtimeHub } from './modules/realtime/RealtimeHub.ts';
 import type { WeatherSource } from './modules/weather/WeatherSource.ts';
@@ -14,6 +15,7 @@ export interface AppDependencies {
     db: Database;
     mediaStorage: MediaStorage;
     clock: Clock;
+    identityVerifiers: IdentityVerifiers;
     /** Without a source, the weather of every post stays empty. */
     weatherSource?: WeatherSource;
 }

@@ -1,8 +1,10 @@
 import type { FollowState } from '@shortroll/contracts/users';
 import type { Actor } from './db/schema/actors.ts';
+import type { CommentRow } from './db/schema/comments.ts';
 import type { PostRow } from './db/schema/posts.ts';
 
 export type FollowPair = { followerId: number; followeeId: number };
+export type PostComment = { comment: CommentRow; post: PostRow };
 
 /**
  * Each event is emitted inside the transaction that causes it. Listeners are synchronous, so the
@@ -10,6 +12,7 @@ export type FollowPair = { followerId: number; followeeId: number };
  */
 export type DomainEvents = {
     'profile.updated': [{ previousActor: Actor; actor: Actor }];
+    'actor.statusChanged': [Actor];
     'follow.created': [FollowPair & { state: FollowState }];
     /** A pending follow became accepted. */
     'follow.accepted': [FollowPair];
@@ -19,6 +22,8 @@ export type DomainEvents = {
     /** A moderator hid the post, or the operator unhid it. */
     'post.moderated': [PostRow];
     'post.deleted': [PostRow];
+    'comment.created': [PostComment];
+    'comment.deleted': [PostComment];
     'like.created': [{ actorId: number; post: PostRow }];
     'like.removed': [{ actorId: number; post: PostRow }];
 };

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { formatTimestamp } from '@shortroll/server/clock';
 import type { AppContext } from '@shortroll/server/context';
 import type { PostRow } from '@shortroll/server/db/schema/posts';
+import { createComment } from '@shortroll/server/modules/comments/comments';
 import { likePost } from '@shortroll/server/modules/likes/likes';
 import { storeUpload } from '@shortroll/server/modules/media/uploads';
 import { publishPost } from '@shortroll/server/modules/posts/publishing';
@@ -21,6 +22,14 @@ const CAPTIONS = [
     'Missed the last bus for this one, and I would do it again.',
     'A postcard for everyone stuck at a desk today.',
     'Last day of the trip.',
+];
+
+const COMMENTS = [
+    'That light!',
+    'Save me a seat next time.',
+    'Where is this?',
+    'Print this one.',
+    'I can hear this picture.',
 ];
 
 const CAMERA_DETAILS = {
@@ -50,7 +59,7 @@ export async function uploadSeedClip(context: AppContext, owner: SeedMember): Pr
     return (await storeUpload(context, owner.id, clip)).key;
 }
 
-/** Publishes post number `postIndex` at the clock's time, with a few likes. */
+/** Publishes post number `postIndex` at the clock's time, with a few likes and comments. */
 export async function seedPost(
     context: AppContext,
     { mainMember, friends }: SeedMembers,
@@ -69,6 +78,10 @@ export async function seedPost(
     const otherFriends = friends.filter((friend) => friend !== author);
     for (const friend of otherFriends.slice(0, (postIndex * 5) % 6)) {
         likePost(context, friend.id, post);
+    }
+    for (const [index, friend] of otherFriends.slice(0, postIndex % 3).entries()) {
+        const text = getCyclicItem(COMMENTS, postIndex + index);
+        createComment(context, post, { authorId: friend.id, text });
     }
     return post;
 }

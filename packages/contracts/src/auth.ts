@@ -22,6 +22,31 @@ export const loginRequestSchema = z.object({
 });
 export type Credentials = z.infer<typeof loginRequestSchema>;
 
+export const passwordResetSchema = z.object({
+    code: z
+        .string()
+        .toUpperCase()
+        .overwrite((code) => code.replace(/[^A-Z0-9]/g, ''))
+        .min(1)
+        .max(100),
+    password: newPasswordSchema,
+});
+export type PasswordReset = z.infer<typeof passwordResetSchema>;
+
+const identityProviderSchema = z.enum(['apple', 'google']);
+export type IdentityProvider = z.infer<typeof identityProviderSchema>;
+
+export const providerListSchema = z.object({ providers: z.array(identityProviderSchema) });
+export type ProviderList = z.infer<typeof providerListSchema>;
+
+export const platformLoginSchema = z.object({
+    provider: identityProviderSchema,
+    identityToken: z.string().max(10_000),
+    /** The token's `nonce` claim is the hex SHA-256 of this value, so a leaked token is unusable. */
+    nonce: z.string().min(1).max(200),
+});
+export type PlatformLogin = z.infer<typeof platformLoginSchema>;
+
 export const sessionSchema = z.object({
     token: z.string(),
     sessionId: idSchema,

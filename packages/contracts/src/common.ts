@@ -10,6 +10,11 @@ export const clientIdSchema = z.string().min(1).max(64);
 export const pageQuerySchema = z.object({ pageToken: z.string().max(100).optional() });
 export const nextPageTokenSchema = z.string().max(100).nullable();
 
+/** Unread counts stop here; a badge then reads "99+". */
+export const MAX_UNREAD_COUNT = 100;
+export const unreadCountSchema = z.object({ unreadCount: z.int() });
+export type UnreadCount = z.infer<typeof unreadCountSchema>;
+
 export type ErrorResponse = { code: string; message: string };
 
 export function countCodePoints(text: string): number {

@@ -48,6 +48,11 @@ export const profileFieldsSchema = z.object({
 export const profileUpdateSchema = profileFieldsSchema.partial().strict();
 export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
 
+/** `handle` is null for an account that has not completed Profile setup. */
+export const accountDeletionSchema = z.object({
+    handle: z.string().overwrite(normalizeHandle).nullable(),
+});
+
 const followStateSchema = z.enum(['pending', 'accepted']);
 export type FollowState = z.infer<typeof followStateSchema>;
 export const followResponseSchema = z.object({ state: followStateSchema });

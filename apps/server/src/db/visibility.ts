@@ -55,3 +55,12 @@ export function isPostVisible(viewerId: ViewerId): SQL {
         )
     )`;
 }
+
+/** SQL condition on `posts`: neither the viewer nor a local author has federation off. */
+export function areRemoteReactionsVisible(viewerId: ViewerId): SQL {
+    return sql`NOT EXISTS (
+        SELECT 1 FROM actors member
+        WHERE (member.id = ${viewerId} OR member.id = posts.author_id)
+            AND member.is_remote = 0 AND member.federation_enabled = 0
+    )`;
+}

@@ -6,7 +6,7 @@ import { buildApp } from '../app.ts';
 import { parseConfig } from '../config.ts';
 import { openDataDirectory } from '../dataDirectory.ts';
 
-export class FakeClock {
+class FakeClock {
     currentTime = Date.parse('2027-03-01T10:00:00Z');
 
     now() {
@@ -33,7 +33,12 @@ export async function createTestApp({ environment = {}, ...dependencies } = {}) 
         DATA_DIRECTORY: createTemporaryDirectory(),
         ...environment,
     });
-    return startApp({ config, clock: new FakeClock(), ...dependencies });
+    return startApp({
+        config,
+        clock: new FakeClock(),
+        identityVerifiers: new Map(),
+        ...dependencies,
+    });
 }
 
 /** Closes `app` and builds another with the same dependencies and data directory. */

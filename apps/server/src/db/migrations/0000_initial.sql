@@ -25,10 +25,21 @@ CREATE TABLE `password_credentials` (
 	`actor_id` integer PRIMARY KEY NOT NULL,
 	`email` text NOT NULL,
 	`password_hash` text NOT NULL,
+	`reset_code_hash` text,
+	`reset_code_expires_at` integer,
 	FOREIGN KEY (`actor_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `password_credentials_email_unique` ON `password_credentials` (`email`);--> statement-breakpoint
+CREATE UNIQUE INDEX `password_credentials_resetCodeHash_unique` ON `password_credentials` (`reset_code_hash`);--> statement-breakpoint
+CREATE TABLE `platform_identities` (
+	`actor_id` integer PRIMARY KEY NOT NULL,
+	`issuer` text NOT NULL,
+	`subject` text NOT NULL,
+	FOREIGN KEY (`actor_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `platform_identities_subject` ON `platform_identities` (`issuer`,`subject`);--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`public_id` text NOT NULL,
@@ -41,6 +52,20 @@ CREATE TABLE `sessions` (
 CREATE UNIQUE INDEX `sessions_publicId_unique` ON `sessions` (`public_id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `sessions_tokenHash_unique` ON `sessions` (`token_hash`);--> statement-breakpoint
 CREATE INDEX `sessions_actor` ON `sessions` (`actor_id`);--> statement-breakpoint
+CREATE TABLE `comments` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`public_id` text NOT NULL,
+	`post_id` integer NOT NULL,
+	`author_id` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`text` text NOT NULL,
+	FOREIGN KEY (`post_id`) REFERENCES `posts`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`author_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `comments_publicId_unique` ON `comments` (`public_id`);--> statement-breakpoint
+CREATE INDEX `comments_post` ON `comments` (`post_id`);--> statement-breakpoint
+CREATE INDEX `comments_author` ON `comments` (`author_id`);--> statement-breakpoint
 CREATE TABLE `feed_cursors` (
 	`user_id` integer PRIMARY KEY NOT NULL,
 	`created_at` integer NOT NULL,
@@ -111,6 +136,29 @@ CREATE TABLE `media` (
 CREATE UNIQUE INDEX `media_key_unique` ON `media` (`key`);--> statement-breakpoint
 CREATE INDEX `media_owner` ON `media` (`owner_id`);--> statement-breakpoint
 CREATE INDEX `media_attachment` ON `media` (`attachment_type`,`attachment_id`);--> statement-breakpoint
+CREATE TABLE `notifications` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`public_id` text NOT NULL,
+	`user_id` integer NOT NULL,
+	`actor_id` integer NOT NULL,
+	`kind` text NOT NULL,
+	`post_id` integer,
+	`comment_id` integer,
+	`is_read` integer DEFAULT false NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`actor_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`post_id`) REFERENCES `posts`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`comment_id`) REFERENCES `comments`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `notifications_publicId_unique` ON `notifications` (`public_id`);--> statement-breakpoint
+CREATE INDEX `notifications_user` ON `notifications` (`user_id`);--> statement-breakpoint
+CREATE INDEX `notifications_unread` ON `notifications` (`user_id`,`is_read`);--> statement-breakpoint
+CREATE INDEX `notifications_actor` ON `notifications` (`actor_id`,`user_id`);--> statement-breakpoint
+CREATE INDEX `notifications_post` ON `notifications` (`post_id`);--> statement-breakpoint
+CREATE INDEX `notifications_comment` ON `notifications` (`comment_id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `notifications_like` ON `notifications` (`actor_id`,`post_id`) WHERE kind = 'like';--> statement-breakpoint
 CREATE TABLE `photo_details` (
 	`post_id` integer PRIMARY KEY NOT NULL,
 	`camera_make` text,
@@ -166,8 +214,10 @@ CREATE TABLE `posts` (
 	`origin_verified` integer DEFAULT false NOT NULL,
 	`ambient_audio_key` text,
 	`voice_note_key` text,
-	`like_count` integer DEFAULT 0 NOT NULL,
-	`comment_count` integer DEFAULT 0 NOT NULL,
+	`local_like_count` integer DEFAULT 0 NOT NULL,
+	`remote_like_count` integer DEFAULT 0 NOT NULL,
+	`local_comment_count` integer DEFAULT 0 NOT NULL,
+	`remote_comment_count` integer DEFAULT 0 NOT NULL,
 	`caption` text DEFAULT '' NOT NULL,
 	`alt_text` text,
 	FOREIGN KEY (`author_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade
@@ -175,4 +225,21 @@ CREATE TABLE `posts` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `posts_publicId_unique` ON `posts` (`public_id`);--> statement-breakpoint
 CREATE INDEX `posts_author` ON `posts` (`author_id`,`created_at`);--> statement-breakpoint
-CREATE UNIQUE INDEX `posts_client_id` ON `posts` (`author_id`,`client_id`);
+CREATE UNIQUE INDEX `posts_client_id` ON `posts` (`author_id`,`client_id`);--> statement-breakpoint
+CREATE TABLE `reports` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`public_id` text NOT NULL,
+	`post_id` integer NOT NULL,
+	`reporter_id` integer NOT NULL,
+	`state` text DEFAULT 'open' NOT NULL,
+	`created_at` integer NOT NULL,
+	`reason` text NOT NULL,
+	FOREIGN KEY (`post_id`) REFERENCES `posts`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`reporter_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `reports_publicId_unique` ON `reports` (`public_id`);--> statement-breakpoint
+CREATE INDEX `reports_state` ON `reports` (`state`);--> statement-breakpoint
+CREATE INDEX `reports_post` ON `reports` (`post_id`,`state`);--> statement-breakpoint
+CREATE INDEX `reports_reporter` ON `reports` (`reporter_id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `reports_open` ON `reports` (`reporter_id`,`post_id`) WHERE state = 'open';

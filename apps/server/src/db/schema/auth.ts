@@ -1,11 +1,23 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text, unique } from 'drizzle-orm/sqlite-core';
 import { createActorReference } from './actors.ts';
 
 export const passwordCredentials = sqliteTable('password_credentials', {
     actorId: createActorReference().primaryKey(),
     email: text().notNull().unique(),
     passwordHash: text().notNull(),
+    resetCodeHash: text().unique(),
+    resetCodeExpiresAt: integer(),
 });
+
+export const platformIdentities = sqliteTable(
+    'platform_identities',
+    {
+        actorId: createActorReference().primaryKey(),
+        issuer: text().notNull(),
+        subject: text().notNull(),
+    },
+    (table) => [unique('platform_identities_subject').on(table.issuer, table.subject)],
+);
 
 export const sessions = sqliteTable(
     'sessions',

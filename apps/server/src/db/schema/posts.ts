@@ -24,8 +24,11 @@ export const posts = sqliteTable(
         originVerified: integer({ mode: 'boolean' }).notNull().default(false),
         ambientAudioKey: text(),
         voiceNoteKey: text(),
-        likeCount: integer().notNull().default(0),
-        commentCount: integer().notNull().default(0),
+        /** Triggers maintain these four counts. */
+        localLikeCount: integer().notNull().default(0),
+        remoteLikeCount: integer().notNull().default(0),
+        localCommentCount: integer().notNull().default(0),
+        remoteCommentCount: integer().notNull().default(0),
         caption: text().notNull().default(''),
         altText: text(),
     },

@@ -1,6 +1,6 @@
 import { hash as hashPassword, verify as verifyPassword } from '@node-rs/argon2';
 import type { Credentials, Session } from '@shortroll/contracts/auth';
-import { and, eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction } from '../../db/database.ts';
 import { actors } from '../../db/schema/actors.ts';
@@ -37,7 +37,7 @@ export async function logInWithPassword(
         .select({ actor: actors, passwordHash: passwordCredentials.passwordHash })
         .from(passwordCredentials)
         .innerJoin(actors, eq(actors.id, passwordCredentials.actorId))
-        .where(and(eq(passwordCredentials.email, email), ne(actors.status, 'deleting')))
+        .where(eq(passwordCredentials.email, email))
         .get();
     if (!account || !(await verifyPassword(account.passwordHash, password))) {
         throw new ApiError(401, 'INVALID_CREDENTIALS', 'email or password is incorrect');

@@ -61,3 +61,8 @@ export function endSession({ db, realtime }: AppContext, actorId: number, sessio
     db.update(sessions).set({ tokenHash: null }).where(eq(sessions.id, sessionId)).run();
     realtime.closeConnections(actorId, sessionId);
 }
+
+export function endAllSessions({ db, realtime }: AppContext, actorId: number): void {
+    db.update(sessions).set({ tokenHash: null }).where(eq(sessions.actorId, actorId)).run();
+    realtime.closeConnections(actorId);
+}

@@ -1,5 +1,4 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { z } from 'zod';
 import type { AppContext } from '../../context.ts';
 import { type Database, runInTransaction } from '../../db/database.ts';
@@ -62,21 +61,5 @@ export function fanOutPost(context: AppContext, { postId, afterFollowerId }: Fan
     });
     for (const followerId of followerIds) {
         signalFeedChange(context, followerId);
-    }
-}
-
-/** Deletes every entry of `postId`, one batch per transaction. */
-export async function deletePostEntries(db: Database, postId: number): Promise<void> {
-    const isPostEntry = eq(feedEntries.postId, postId);
-    const batchUserIds = db
-        .select({ userId: feedEntries.userId })
-        .from(feedEntries)
-        .where(isPostEntry)
-        .limit(ENTRY_BATCH_SIZE);
-    const batchDeletion = db
-        .delete(feedEntries)
-        .where(and(isPostEntry, inArray(feedEntries.userId, batchUserIds)));
-    while (batchDeletion.run().changes === ENTRY_BATCH_SIZE) {
-        await yieldToEventLoop();
     }
 }

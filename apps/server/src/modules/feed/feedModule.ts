@@ -10,6 +10,7 @@ import {
 import type { App } from '../../http/App.ts';
 import { fanOutJob, fanOutPost } from './fanOut.ts';
 import { getFeedPage } from './feedPages.ts';
+import { signalFollowerFeeds, signalFollowersJob } from './feedSignals.ts';
 import { getFeedStatus } from './feedStatus.ts';
 import { subscribeFeedToEvents } from './feedSubscriptions.ts';
 import { markAllPostsSeen, markPostsSeen } from './seenState.ts';
@@ -20,6 +21,9 @@ export function registerFeedModule(app: App): void {
 
     subscribeFeedToEvents(context);
     jobQueue.registerHandler(fanOutJob, (position) => fanOutPost(context, position));
+    jobQueue.registerHandler(signalFollowersJob, ({ authorId }) =>
+        signalFollowerFeeds(context, authorId),
+    );
 
     app.get(
         '/feed',

@@ -4,7 +4,7 @@ import { HOUR_MS } from '../../clock.ts';
 import { getFeedPage, getFeedStatus, markPostsSeen } from '../../testing/feed.ts';
 import { insertTestPost, insertTestPosts, setTestPostHidden } from '../../testing/posts.ts';
 import { connectSocket } from '../../testing/sockets.ts';
-import { createTestApp } from '../../testing/testApp.ts';
+import { createTestApp, waitForJobs } from '../../testing/testApp.ts';
 import { createFollowFixture, createTestUser, getIds } from '../../testing/users.ts';
 
 let app, viewer, author, postId;
@@ -19,6 +19,7 @@ const insertLatePost = () => insertTestPost(author, app.context.clock.now() - HO
 const removals = [
     ['the post is deleted', () => author.delete(`/posts/${postId}`)],
     ['the post is hidden', () => setTestPostHidden(author, postId, true)],
+    ["the author's account is deleted", () => author.delete('/me', { handle: author.handle })],
     ['the viewer unfollows', () => viewer.delete(`/users/${author.id}/follow`)],
     ['the viewer blocks the author', () => viewer.put(`/users/${author.id}/block`)],
     ['the author blocks the viewer', () => author.put(`/users/${viewer.id}/block`)],
@@ -74,6 +75,7 @@ describe('feed.changed', () => {
             const socket = await connectSocket(viewer);
 
             await changeFeed();
+            await waitForJobs(app);
 
             expect(await socket.listFrames()).toEqual([{ type: 'feed.changed' }]);
         },

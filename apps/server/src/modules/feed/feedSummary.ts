@@ -7,7 +7,7 @@ import { follows } from '../../db/schema/follows.ts';
 import { posts } from '../../db/schema/posts.ts';
 import { cacheStatement, createLiteralLimit } from '../../db/statements.ts';
 import { isActorVisible } from '../../db/visibility.ts';
-import { viewerIdParameter } from '../posts/postProjection.ts';
+import { postPreviewColumns, viewerIdParameter } from '../posts/postProjection.ts';
 import { getFeedCursor } from './feedCursor.ts';
 import { FEED_ORDER, isVisibleEntry } from './visibleEntries.ts';
 
@@ -27,7 +27,7 @@ const getUnseenCountStatement = cacheStatement((db) => {
 
 const getRecentlySeenStatement = cacheStatement((db) =>
     db
-        .select({ id: posts.publicId, imageKey: posts.imageKey, thumbhash: posts.thumbhash })
+        .select(postPreviewColumns)
         .from(feedEntries)
         .crossJoin(posts)
         .crossJoin(actors)

@@ -1,10 +1,10 @@
 import { and, desc, eq, exists, ne } from 'drizzle-orm';
 import { DAY_MS } from '../../clock.ts';
 import type { AppContext } from '../../context.ts';
-import { actors } from '../../db/schema/actors.ts';
 import { feedEntries } from '../../db/schema/feed.ts';
 import { posts } from '../../db/schema/posts.ts';
 import type { FollowPair } from '../../events.ts';
+import { getActorById } from '../users/actors.ts';
 import { signalFeedChange } from './feedSignals.ts';
 
 const BACKFILL_WINDOW_MS = 7 * DAY_MS;
@@ -30,7 +30,7 @@ function listBackfillPosts(
 /** Adds recent posts of a newly followed account. An existing entry keeps its seen state. */
 export function backfillFeed(context: AppContext, { followerId, followeeId }: FollowPair): void {
     const { db } = context;
-    if (db.select().from(actors).where(eq(actors.id, followerId)).get()?.isRemote) {
+    if (getActorById(db, followerId).isRemote) {
         return;
     }
     const backfillPosts = listBackfillPosts(context, followeeId);

@@ -1,21 +1,11 @@
-import type { FollowState, UserPage } from '@shortroll/contracts/users';
-import { and, count, desc, eq, lt, type SQL } from 'drizzle-orm';
+import type { FollowState } from '@shortroll/contracts/users';
+import { and, eq, ne, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { actors } from '../../db/schema/actors.ts';
-import { follows } from '../../db/schema/follows.ts';
+import { blocks, follows } from '../../db/schema/follows.ts';
 import { isActorVisible } from '../../db/visibility.ts';
 import type { FollowPair } from '../../events.ts';
-import { createIdPage, decodePageToken, LIST_PAGE_SIZE } from '../../http/pagination.ts';
-import { authorColumn } from '../users/authorColumn.ts';
-
-const INCOMING = { ownerColumn: follows.followeeId, relatedColumn: follows.followerId };
-const OUTGOING = { ownerColumn: follows.followerId, relatedColumn: follows.followeeId };
-const RELATIONS = {
-    followers: { ...INCOMING, state: 'accepted' },
-    incomingRequests: { ...INCOMING, state: 'pending' },
-    following: { ...OUTGOING, state: 'accepted' },
-} as const;
-type Relation = keyof typeof RELATIONS;
+import type { ActorRelation } from '../users/userPages.ts';
 
 export function matchFollow({ followerId, followeeId }: FollowPair): SQL | undefined {
     return and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId));
@@ -26,41 +16,28 @@ export function getFollowState(db: Database, pair: FollowPair): FollowState | nu
     return follow?.state ?? null;
 }
 
-/** SQL condition on `follows` and `actors`: the actor is in `relation` to `ownerId`. */
-function isRelatedActor(ownerId: number, relation: Relation): SQL | undefined {
-    const { ownerColumn, relatedColumn, state } = RELATIONS[relation];
-    return and(
-        eq(ownerColumn, ownerId),
+export function getFollowerRelation(
+    actorId: number,
+    state: FollowState = 'accepted',
+): ActorRelation {
+    const condition = and(
+        eq(follows.followeeId, actorId),
         eq(follows.state, state),
-        eq(actors.id, relatedColumn),
-        isActorVisible(ownerId),
+        isActorVisible(actorId),
     );
+    return { table: follows, actorColumn: follows.followerId, condition };
 }
 
-export function countRelatedActors(db: Database, ownerId: number, relation: Relation): number {
-    const row = db
-        .select({ actorCount: count() })
-        .from(follows)
-        .innerJoin(actors, isRelatedActor(ownerId, relation))
-        .get();
-    return row?.actorCount ?? 0;
+export function getFolloweeRelation(actorId: number): ActorRelation {
+    const condition = and(
+        eq(follows.followerId, actorId),
+        eq(follows.state, 'accepted'),
+        isActorVisible(actorId),
+    );
+    return { table: follows, actorColumn: follows.followeeId, condition };
 }
 
-export function listRelatedActors(
-    db: Database,
-    ownerId: number,
-    relation: Relation,
-    pageToken: string | undefined,
-): UserPage {
-    const { relatedColumn } = RELATIONS[relation];
-    const rows = db
-        .select({ id: actors.id, user: authorColumn })
-        .from(follows)
-        .innerJoin(actors, isRelatedActor(ownerId, relation))
-        .where(lt(relatedColumn, decodePageToken(pageToken).id))
-        .orderBy(desc(relatedColumn))
-        .limit(LIST_PAGE_SIZE + 1)
-        .all();
-    const page = createIdPage(rows);
-    return { users: page.rows.map((row) => row.user), nextPageToken: page.nextPageToken };
+export function getBlockedRelation(actorId: number): ActorRelation {
+    const condition = and(eq(blocks.blockerId, actorId), ne(actors.status, 'deleting'));
+    return { table: blocks, actorColumn: blocks.blockedId, condition };
 }

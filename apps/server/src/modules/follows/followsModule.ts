@@ -3,9 +3,17 @@ import { followResponseSchema, userPageSchema } from '@shortroll/contracts/users
 import { z } from 'zod';
 import type { App } from '../../http/App.ts';
 import { getActor, getVisibleActor } from '../users/actors.ts';
+import { listUsers } from '../users/userPages.ts';
 import { blockActor, unblockActor } from './blocks.ts';
-import { listRelatedActors } from './followQueries.ts';
+import { getBlockedRelation, getFolloweeRelation, getFollowerRelation } from './followQueries.ts';
 import { acceptFollowRequest, declineFollowRequest, followActor, removeFollow } from './follows.ts';
+
+const RELATIONS_BY_URL = {
+    '/me/followers': getFollowerRelation,
+    '/me/following': getFolloweeRelation,
+    '/me/blocks': getBlockedRelation,
+    '/follow-requests': (actorId: number) => getFollowerRelation(actorId, 'pending'),
+};
 
 const userRouteOptions = { schema: { params: idParamsSchema } };
 const requestRouteOptions = { schema: { params: z.object({ userId: idSchema }) } };
@@ -27,12 +35,18 @@ export function registerFollowsModule(app: App): void {
         reply.code(204).send();
     });
 
-    app.get(
-        '/follow-requests',
-        { schema: { querystring: pageQuerySchema, response: { 200: userPageSchema } } },
-        ({ viewer, query }) =>
-            listRelatedActors(db, viewer.id, 'incomingRequests', query.pageToken),
-    );
+    for (const [url, getRelation] of Object.entries(RELATIONS_BY_URL)) {
+        app.get(
+            url,
+            { schema: { querystring: pageQuerySchema, response: { 200: userPageSchema } } },
+            ({ viewer, query }) => listUsers(db, getRelation(viewer.id), query.pageToken),
+        );
+    }
+
+    app.delete('/me/followers/:id', userRouteOptions, ({ viewer, params }, reply) => {
+        removeFollow(context, { followerId: getActor(db, params.id).id, followeeId: viewer.id });
+        reply.code(204).send();
+    });
 
     app.post('/follow-requests/:userId/accept', requestRouteOptions, (request, reply) => {
         const follower = getVisibleActor(db, request.viewer.id, request.params.userId);

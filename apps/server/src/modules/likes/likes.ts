@@ -3,8 +3,6 @@ import type { AppContext } from '../../context.ts';
 import { runInTransaction } from '../../db/database.ts';
 import { likes, type PostRow } from '../../db/schema/posts.ts';
 
-// Database triggers maintain `posts.like_count`, so it also follows cascading deletes.
-
 /** Idempotent. The caller checks that the actor may see `post`. */
 export function likePost({ db, clock, events }: AppContext, actorId: number, post: PostRow): void {
     runInTransaction(db, () => {

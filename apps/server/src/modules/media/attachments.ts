@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
@@ -49,5 +49,14 @@ export function deleteAttachedMedia(
         .all();
     for (const { key } of deletedRows) {
         jobQueue.enqueueJob(deleteMediaFilesJob, { key });
+    }
+}
+
+/** Deletes each file before its row, so an interrupted call leaves no unreferenced file. */
+export async function purgeMedia({ db, mediaStorage }: AppContext, condition: SQL): Promise<void> {
+    const nextFileQuery = db.select({ key: media.key }).from(media).where(condition).prepare();
+    for (let file = nextFileQuery.get(); file; file = nextFileQuery.get()) {
+        await mediaStorage.deleteFiles(file.key);
+        db.delete(media).where(eq(media.key, file.key)).run();
     }
 }

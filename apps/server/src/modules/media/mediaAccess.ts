@@ -4,6 +4,7 @@ import { type Actor, actors } from '../../db/schema/actors.ts';
 import { media, type MediaRow } from '../../db/schema/media.ts';
 import { requireFound } from '../../http/ApiError.ts';
 import { assertAccess } from '../auth/accessControl.ts';
+import { hasOpenReport } from '../moderation/reportQueries.ts';
 import { canViewPost } from '../posts/postAccess.ts';
 
 function canViewMedia(db: Database, viewer: Actor, file: MediaRow, owner: Actor): boolean {
@@ -11,11 +12,17 @@ function canViewMedia(db: Database, viewer: Actor, file: MediaRow, owner: Actor)
         return true;
     }
     assertAccess(viewer, 'member');
+    if (file.attachmentId === null) {
+        return false;
+    }
     switch (file.attachmentType) {
         case 'avatar':
             return owner.status === 'active';
         case 'post':
-            return file.attachmentId !== null && canViewPost(db, viewer.id, file.attachmentId);
+            return (
+                canViewPost(db, viewer.id, file.attachmentId) ||
+                (viewer.role === 'moderator' && hasOpenReport(db, file.attachmentId))
+            );
         default:
             return false;
     }

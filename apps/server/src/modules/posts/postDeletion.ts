@@ -1,10 +1,11 @@
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { AppContext } from '../../context.ts';
+import { deleteInBatches } from '../../db/batchDeletion.ts';
 import { runInTransaction } from '../../db/database.ts';
+import { feedEntries } from '../../db/schema/feed.ts';
 import { deletedPosts, type PostRow, posts } from '../../db/schema/posts.ts';
 import type { JobType } from '../../jobs/JobQueue.ts';
-import { deletePostEntries } from '../feed/fanOut.ts';
 import { deleteAttachedMedia } from '../media/attachments.ts';
 
 export const purgePostJob: JobType<{ postId: number }> = {
@@ -28,6 +29,6 @@ export function deletePost(context: AppContext, post: PostRow): void {
 }
 
 export async function purgePost({ db }: AppContext, postId: number): Promise<void> {
-    await deletePostEntries(db, postId);
+    await deleteInBatches(db, feedEntries, eq(feedEntries.postId, postId));
     db.delete(posts).where(eq(posts.id, postId)).run();
 }

@@ -15,6 +15,10 @@ export function createActor({ db, clock }: AppContext, fields: Partial<Actor> = 
         .get();
 }
 
+export function getActorById(db: Database, actorId: number): Actor {
+    return requireFound(db.select().from(actors).where(eq(actors.id, actorId)).get(), 'user');
+}
+
 /** Ignores visibility. Use it only where the response reveals nothing about the actor. */
 export function getActor(db: Database, publicId: string): Actor {
     const actor = db.select().from(actors).where(eq(actors.publicId, publicId)).get();

@@ -5,8 +5,13 @@ import { actors } from '../../db/schema/actors.ts';
 import { posts } from '../../db/schema/posts.ts';
 import { isActorVisible } from '../../db/visibility.ts';
 import { requireFound } from '../../http/ApiError.ts';
-import { countRelatedActors, getFollowState } from '../follows/followQueries.ts';
+import {
+    getFolloweeRelation,
+    getFollowerRelation,
+    getFollowState,
+} from '../follows/followQueries.ts';
 import { authorColumn } from './authorColumn.ts';
+import { countUsers } from './userPages.ts';
 
 function countPublishedPosts(db: Database, authorId: number): number {
     const row = db
@@ -29,8 +34,8 @@ export function getProfile(db: Database, viewerId: number, publicId: string): Pr
         bio: actor.bio,
         isPrivate: actor.isPrivate,
         postCount: countPublishedPosts(db, actor.id),
-        followerCount: countRelatedActors(db, actor.id, 'followers'),
-        followingCount: countRelatedActors(db, actor.id, 'following'),
+        followerCount: countUsers(db, getFollowerRelation(actor.id)),
+        followingCount: countUsers(db, getFolloweeRelation(actor.id)),
         followState: getFollowState(db, { followerId: viewerId, followeeId: actor.id }),
     };
 }
