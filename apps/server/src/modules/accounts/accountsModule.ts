@@ -3,6 +3,7 @@ import { ApiError } from '../../http/ApiError.ts';
 import type { App } from '../../http/App.ts';
 import { deleteAccount, purgeAccount, purgeAccountJob } from './accountDeletion.ts';
 import { createAccountExport } from './accountExport.ts';
+import { compactDatabase, compactDatabaseJob } from './databaseCompaction.ts';
 
 export function registerAccountsModule(app: App): void {
     const { context } = app;
@@ -10,6 +11,7 @@ export function registerAccountsModule(app: App): void {
     context.jobQueue.registerHandler(purgeAccountJob, ({ actorId }) =>
         purgeAccount(context, actorId),
     );
+    context.jobQueue.registerHandler(compactDatabaseJob, () => compactDatabase(context.db));
 
     app.get(
         '/me/export',
