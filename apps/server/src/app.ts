@@ -10,6 +10,7 @@ import { registerFeedModule } from './modules/feed/feedModule.ts';
 import { registerFollowsModule } from './modules/follows/followsModule.ts';
 import { registerLikesModule } from './modules/likes/likesModule.ts';
 import { registerMediaModule } from './modules/media/mediaModule.ts';
+import { registerMessagesModule } from './modules/messages/messagesModule.ts';
 import { registerPostsModule } from './modules/posts/postsModule.ts';
 import { RealtimeHub } from './modules/realtime/RealtimeHub.ts';
 import { registerRealtimeModule } from './modules/realtime/realtimeModule.ts';
@@ -45,6 +46,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
     registerFeedModule(app);
     registerCommentsModule(app);
     registerNotificationsModule(app);
+    registerMessagesModule(app);
     registerModerationModule(app);
     registerAccountsModule(app);
     registerDiagnosticsModule(app);

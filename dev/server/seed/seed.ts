@@ -3,6 +3,7 @@ import type { Config } from '@shortroll/server/config';
 import { markPostsSeen } from '@shortroll/server/modules/feed/seenState';
 import { buildDevApp } from '../devApp.ts';
 import { seedMembers } from './members.ts';
+import { seedMessages } from './messages.ts';
 import { seedPost } from './posts.ts';
 
 const POST_COUNT = 42;
@@ -24,4 +25,6 @@ export async function seedDataDirectory(config: Config): Promise<void> {
             markPostsSeen(context.db, members.mainMember.id, [post.publicId]);
         }
     }
+    await seedMessages(context, members);
+    await context.jobQueue.waitUntilIdle();
 }

@@ -136,6 +136,46 @@ CREATE TABLE `media` (
 CREATE UNIQUE INDEX `media_key_unique` ON `media` (`key`);--> statement-breakpoint
 CREATE INDEX `media_owner` ON `media` (`owner_id`);--> statement-breakpoint
 CREATE INDEX `media_attachment` ON `media` (`attachment_type`,`attachment_id`);--> statement-breakpoint
+CREATE TABLE `conversation_members` (
+	`conversation_id` integer NOT NULL,
+	`member_id` integer NOT NULL,
+	`peer_id` integer NOT NULL,
+	`last_message_id` integer,
+	`has_unread` integer DEFAULT false NOT NULL,
+	PRIMARY KEY(`conversation_id`, `member_id`),
+	FOREIGN KEY (`conversation_id`) REFERENCES `conversations`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`member_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`peer_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `conversation_members_recency` ON `conversation_members` (`member_id`,`last_message_id`);--> statement-breakpoint
+CREATE INDEX `conversation_members_unread` ON `conversation_members` (`member_id`,`has_unread`);--> statement-breakpoint
+CREATE UNIQUE INDEX `conversation_members_pair` ON `conversation_members` (`peer_id`,`member_id`);--> statement-breakpoint
+CREATE TABLE `conversations` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`public_id` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `conversations_publicId_unique` ON `conversations` (`public_id`);--> statement-breakpoint
+CREATE TABLE `messages` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`public_id` text NOT NULL,
+	`conversation_id` integer NOT NULL,
+	`sender_id` integer NOT NULL,
+	`client_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`sent_at` integer NOT NULL,
+	`read_at` integer,
+	`media_key` text,
+	`image` text,
+	`body` text,
+	FOREIGN KEY (`conversation_id`) REFERENCES `conversations`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`sender_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `messages_conversation` ON `messages` (`conversation_id`);--> statement-breakpoint
+CREATE INDEX `messages_unread` ON `messages` (`conversation_id`,`sender_id`,`read_at`);--> statement-breakpoint
+CREATE UNIQUE INDEX `messages_client_id` ON `messages` (`sender_id`,`client_id`);--> statement-breakpoint
 CREATE TABLE `notifications` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`public_id` text NOT NULL,

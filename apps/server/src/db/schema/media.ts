@@ -14,8 +14,8 @@ export const media = sqliteTable(
         /** SHA-256 of the camera original, if the upload had a valid receipt. */
         originHash: text(),
         /** Null until the upload is attached. */
-        attachmentType: text({ enum: ['avatar', 'post', 'message'] }),
-        /** Row id in `actors`, `posts` or `messages`, according to `attachmentType`. */
+        attachmentType: text({ enum: ['avatar', 'post', 'conversation'] }),
+        /** Row id in `actors`, `posts` or `conversations`, according to `attachmentType`. */
         attachmentId: integer(),
         createdAt: integer().notNull(),
     },

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { AppContext } from '../../context.ts';
 import { deleteInBatches } from '../../db/batchDeletion.ts';
-import { type Database, runInTransaction } from '../../db/database.ts';
+import { runInTransaction } from '../../db/database.ts';
 import { type Actor, actors, retiredHandles } from '../../db/schema/actors.ts';
 import { passwordCredentials, platformIdentities } from '../../db/schema/auth.ts';
 import { comments } from '../../db/schema/comments.ts';
@@ -14,8 +14,10 @@ import { likes, posts } from '../../db/schema/posts.ts';
 import type { JobType } from '../../jobs/JobQueue.ts';
 import { endAllSessions } from '../auth/sessions.ts';
 import { purgeMedia } from '../media/attachments.ts';
+import { purgeConversations } from '../messages/conversations.ts';
 import { purgePost } from '../posts/postDeletion.ts';
 import { setActorStatus } from '../users/actorStatus.ts';
+import { scheduleCompaction, truncateWriteAheadLog } from './databaseCompaction.ts';
 
 export const purgeAccountJob: JobType<{ actorId: number }> = {
     name: 'account.purge',
@@ -38,14 +40,6 @@ export function deleteAccount(context: AppContext, actor: Actor): void {
     });
 }
 
-/** The write-ahead log holds copies of deleted rows until it is truncated. */
-function truncateWriteAheadLog(db: Database): void {
-    const isBusy = db.$client.pragma('wal_checkpoint(TRUNCATE)', { simple: true });
-    if (isBusy) {
-        throw new Error('wal_checkpoint(TRUNCATE) was blocked by another connection');
-    }
-}
-
 /** Each step is idempotent, so a purge that a restart interrupts runs again from the start. */
 export async function purgeAccount(context: AppContext, actorId: number): Promise<void> {
     const { db } = context;
@@ -61,8 +55,10 @@ export async function purgeAccount(context: AppContext, actorId: number): Promis
     await deleteInBatches(db, feedEntries, eq(feedEntries.userId, actorId));
     await deleteInBatches(db, likes, eq(likes.actorId, actorId));
     await deleteInBatches(db, comments, eq(comments.authorId, actorId));
+    await purgeConversations(context, actorId);
     await purgeMedia(context, eq(media.ownerId, actorId));
     // The remaining tables cascade.
     db.delete(actors).where(eq(actors.id, actorId)).run();
+    scheduleCompaction(context);
     truncateWriteAheadLog(db);
 }

@@ -7,9 +7,9 @@ import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import type { Actor } from '../../db/schema/actors.ts';
 import { passwordCredentials } from '../../db/schema/auth.ts';
-import { media } from '../../db/schema/media.ts';
+import type { MediaRow } from '../../db/schema/media.ts';
 import { serializeCurrentUser } from '../users/actors.ts';
-import { EXPORT_QUERIES } from './exportQueries.ts';
+import { EXPORT_MEDIA_QUERY, EXPORT_QUERIES } from './exportQueries.ts';
 
 const ROW_BATCH_SIZE = 500;
 
@@ -70,11 +70,9 @@ export function createAccountExport({ db, mediaStorage }: AppContext, actor: Act
     for (const [name, query] of Object.entries(EXPORT_QUERIES)) {
         addEntry(name, () => Readable.from(generateJsonArray(db, query, actor.id)));
     }
-    const mediaRows = db
-        .select({ key: media.key, contentType: media.contentType })
-        .from(media)
-        .where(eq(media.ownerId, actor.id))
-        .all();
+    const mediaRows = db.$client
+        .prepare<object, Pick<MediaRow, 'key' | 'contentType'>>(EXPORT_MEDIA_QUERY)
+        .all({ actorId: actor.id });
     for (const { key, contentType } of mediaRows) {
         const name = `media/${key}.${EXTENSIONS_BY_CONTENT_TYPE[contentType]}`;
         addEntry(name, () => createReadStream(mediaStorage.getAbsolutePath(key, 'full')));

@@ -34,8 +34,26 @@ export const EXPORT_QUERIES = {
         SELECT follower_id AS sortKey, handle, state, follows.created_at AS createdAt
         FROM follows CROSS JOIN actors ON actors.id = follower_id
         WHERE followee_id = :actorId AND sortKey > :afterKey`,
+    'messages.json': `
+        SELECT messages.id AS sortKey, handle AS peerHandle, sent_at AS createdAt,
+            iif(sender_id = member_id, 'sent', 'received') AS direction,
+            kind, body, media_key AS mediaKey
+        FROM conversation_members
+        CROSS JOIN actors ON actors.id = peer_id AND status = 'active'
+        CROSS JOIN messages USING (conversation_id)
+        WHERE member_id = :actorId AND sortKey > :afterKey`,
     'blocks.json': `
         SELECT blocked_id AS sortKey, handle
         FROM blocks CROSS JOIN actors ON actors.id = blocked_id
         WHERE blocker_id = :actorId AND sortKey > :afterKey`,
 };
+
+/** The member's uploads, and the media of the messages in `messages.json`. */
+export const EXPORT_MEDIA_QUERY = `
+    SELECT key, content_type AS contentType FROM media WHERE owner_id = :actorId
+    UNION
+    SELECT key, content_type
+    FROM conversation_members
+    CROSS JOIN actors ON actors.id = peer_id AND status = 'active'
+    CROSS JOIN media ON attachment_type = 'conversation' AND attachment_id = conversation_id
+    WHERE member_id = :actorId`;

@@ -32,19 +32,25 @@ export function getImageProperties(db: Database, ownerId: number, key: string): 
 }
 
 /** Throws a 404 for another member's key and a 409 for a key that is already attached. */
-export function attachMedia(db: Database, upload: UploadReference, attachment: Attachment): void {
-    const { id } = getUnattachedUpload(db, upload);
-    db.update(media).set(attachment).where(eq(media.id, id)).run();
+export function attachMedia(
+    db: Database,
+    upload: UploadReference,
+    attachment: Attachment,
+): MediaRow {
+    const row = getUnattachedUpload(db, upload);
+    db.update(media).set(attachment).where(eq(media.id, row.id)).run();
+    return row;
+}
+
+export function matchAttachment({ attachmentType, attachmentId }: Attachment): SQL | undefined {
+    return and(eq(media.attachmentType, attachmentType), eq(media.attachmentId, attachmentId));
 }
 
 /** Deletes the rows now and the files in a job. Call inside a transaction. */
-export function deleteAttachedMedia(
-    { db, jobQueue }: AppContext,
-    { attachmentType, attachmentId }: Attachment,
-): void {
+export function deleteAttachedMedia({ db, jobQueue }: AppContext, attachment: Attachment): void {
     const deletedRows = db
         .delete(media)
-        .where(and(eq(media.attachmentType, attachmentType), eq(media.attachmentId, attachmentId)))
+        .where(matchAttachment(attachment))
         .returning({ key: media.key })
         .all();
     for (const { key } of deletedRows) {
@@ -53,7 +59,10 @@ export function deleteAttachedMedia(
 }
 
 /** Deletes each file before its row, so an interrupted call leaves no unreferenced file. */
-export async function purgeMedia({ db, mediaStorage }: AppContext, condition: SQL): Promise<void> {
+export async function purgeMedia(
+    { db, mediaStorage }: AppContext,
+    condition: SQL | undefined,
+): Promise<void> {
     const nextFileQuery = db.select({ key: media.key }).from(media).where(condition).prepare();
     for (let file = nextFileQuery.get(); file; file = nextFileQuery.get()) {
         await mediaStorage.deleteFiles(file.key);

@@ -4,6 +4,7 @@ import { type Actor, actors } from '../../db/schema/actors.ts';
 import { media, type MediaRow } from '../../db/schema/media.ts';
 import { requireFound } from '../../http/ApiError.ts';
 import { assertAccess } from '../auth/accessControl.ts';
+import { canViewConversation } from '../messages/threads.ts';
 import { hasOpenReport } from '../moderation/reportQueries.ts';
 import { canViewPost } from '../posts/postAccess.ts';
 
@@ -12,7 +13,7 @@ function canViewMedia(db: Database, viewer: Actor, file: MediaRow, owner: Actor)
         return true;
     }
     assertAccess(viewer, 'member');
-    if (file.attachmentId === null) {
+    if (file.attachmentType === null || file.attachmentId === null) {
         return false;
     }
     switch (file.attachmentType) {
@@ -23,8 +24,8 @@ function canViewMedia(db: Database, viewer: Actor, file: MediaRow, owner: Actor)
                 canViewPost(db, viewer.id, file.attachmentId) ||
                 (viewer.role === 'moderator' && hasOpenReport(db, file.attachmentId))
             );
-        default:
-            return false;
+        case 'conversation':
+            return canViewConversation(db, viewer, file.attachmentId);
     }
 }
 

@@ -1,7 +1,12 @@
 import { type Frame, UNAUTHORIZED_CLOSE_CODE } from '@shortroll/contracts/realtime';
 import type { WebSocket } from '@fastify/websocket';
+import type { Actor } from '../../db/schema/actors.ts';
 
-export type Connection = { socket: WebSocket; actorId: number; sessionId: number };
+export type Connection = {
+    socket: WebSocket;
+    actor: Pick<Actor, 'id' | 'publicId'>;
+    sessionId: number;
+};
 
 export function sendFrame<TFrame extends Frame>(socket: WebSocket, frame: TFrame): void {
     socket.send(JSON.stringify(frame));
@@ -13,12 +18,12 @@ export class RealtimeHub {
 
     /** Tracks `connection` until its socket closes. */
     addConnection(connection: Connection): void {
-        const connections = this.#connectionsByActorId.get(connection.actorId) ?? new Set();
-        this.#connectionsByActorId.set(connection.actorId, connections.add(connection));
+        const connections = this.#connectionsByActorId.get(connection.actor.id) ?? new Set();
+        this.#connectionsByActorId.set(connection.actor.id, connections.add(connection));
         connection.socket.once('close', () => {
             connections.delete(connection);
             if (connections.size === 0) {
-                this.#connectionsByActorId.delete(connection.actorId);
+                this.#connectionsByActorId.delete(connection.actor.id);
             }
         });
     }

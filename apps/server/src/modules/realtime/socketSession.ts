@@ -37,7 +37,7 @@ function startHeartbeat(socket: WebSocket): void {
 function authenticateSocket({ context }: App, socket: WebSocket, frame: Frame): Connection {
     const { viewer, sessionId } = authenticateToken(context, authFrameSchema.parse(frame).token);
     assertAccess(viewer, 'member');
-    const connection = { socket, actorId: viewer.id, sessionId };
+    const connection = { socket, actor: viewer, sessionId };
     context.realtime.addConnection(connection);
     sendFrame(socket, { type: 'auth.ack' });
     return connection;
