@@ -7,10 +7,12 @@ import type { ReactNode } from 'react';
 import { AppRoot } from '@/AppRoot';
 import { routeContext } from '@/routeContext';
 import { nativeDeviceServices } from '@/services/nativeDeviceServices';
+import { reportUncaughtErrors } from '@/services/uncaughtErrors';
 
 function App(): ReactNode {
     return <AppRoot services={nativeDeviceServices} routes={routeContext} />;
 }
 
+reportUncaughtErrors();
 void SplashScreen.preventAutoHideAsync();
 renderRootComponent(App);

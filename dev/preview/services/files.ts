@@ -15,6 +15,11 @@ export const files: Files = {
         return `data:${CONTENT_TYPES[extension]};id=${crypto.randomUUID()};base64,${base64}`;
     },
 
+    async shareDownload({ uri, headers }, fileName) {
+        const href = URL.createObjectURL(await (await fetch(uri, { headers })).blob());
+        Object.assign(document.createElement('a'), { href, download: fileName }).click();
+    },
+
     async appendToForm(form, fieldName, uri) {
         form.append(fieldName, await (await fetch(uri)).blob());
     },

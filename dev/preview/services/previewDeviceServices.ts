@@ -20,6 +20,13 @@ export const previewDeviceServices: DeviceServices = {
     audio: fakeAudio,
     camera: fakeCamera,
     location: fakeLocation,
+    platformSignIn: {},
+    localNotifications: {
+        requestPermission() {},
+        async showNotification() {},
+        async clearNotifications() {},
+        subscribeToPresses: () => () => {},
+    },
     haptics: { playSelection() {}, playLightImpact() {} },
     // The HTTP cache varies on the Authorization header, so it needs no clearing.
     imageCache: { prefetchImage, async clearImages() {} },

@@ -7,9 +7,11 @@ const DEFAULT_ERROR_TEXT = 'Something went wrong. Please try again.';
 const ERROR_TEXTS_BY_CODE: Record<string, string> = {
     ACCOUNT_SUSPENDED: 'Your account is suspended.',
     AUDIO_TOO_LONG: 'Recordings can be up to 30 seconds.',
+    CANNOT_MESSAGE: "Can't message this account.",
     EMAIL_TAKEN: 'That email already has an account. Try signing in.',
     HANDLE_TAKEN: 'That handle is taken. Try another.',
     INVALID_CREDENTIALS: "That email and password don't match.",
+    INVALID_RESET_CODE: "That code doesn't work. It may have expired or been used.",
     NOT_FOUND: "This isn't available anymore.",
     PAYLOAD_TOO_LARGE: 'That photo is too large to share.',
     RATE_LIMITED: 'Too many tries. Wait a minute and try again.',

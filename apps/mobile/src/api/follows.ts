@@ -11,6 +11,18 @@ export function deleteFollow(userId: string): Promise<void> {
     return sendRequest('DELETE', `/users/${userId}/follow`);
 }
 
+export function listFollowers(pageToken: string | null): Promise<UserPage> {
+    return sendRequest('GET', '/me/followers', { params: { pageToken } });
+}
+
+export function listFollowees(pageToken: string | null): Promise<UserPage> {
+    return sendRequest('GET', '/me/following', { params: { pageToken } });
+}
+
+export function removeFollower(userId: string): Promise<void> {
+    return sendRequest('DELETE', `/me/followers/${userId}`);
+}
+
 export function listFollowRequests(pageToken: string | null): Promise<UserPage> {
     return sendRequest('GET', '/follow-requests', { params: { pageToken } });
 }

@@ -1,4 +1,7 @@
 import type { CurrentUser, Profile, ProfileUpdate, UserList } from '@shortroll/contracts/users';
+import { API_URL } from '@/constants/environment';
+import type { RemoteFile } from '@/services/types';
+import { getAuthHeaders } from '@/stores/sessionStore';
 import { sendRequest } from './client';
 
 export function getCurrentUser(): Promise<CurrentUser> {
@@ -7,6 +10,15 @@ export function getCurrentUser(): Promise<CurrentUser> {
 
 export function updateCurrentUser(update: ProfileUpdate): Promise<CurrentUser> {
     return sendRequest('PATCH', '/me', { data: update });
+}
+
+/** Has no abort signal: a concurrent request's 401 can end the session before this one returns. */
+export function deleteCurrentUser(handle: string): Promise<void> {
+    return sendRequest('DELETE', '/me', { data: { handle }, signal: undefined });
+}
+
+export function getExportSource(token: string): RemoteFile {
+    return { uri: `${API_URL}/me/export`, headers: getAuthHeaders(token) };
 }
 
 export function getProfile(userId: string): Promise<Profile> {

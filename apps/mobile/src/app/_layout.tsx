@@ -6,11 +6,16 @@ import { HEADER_OPTIONS } from '@/components/navigation/screenOptions';
 import { useCurrentUserRefresh } from '@/hooks/useCurrentUser';
 import { useSessionStore } from '@/stores/sessionStore';
 
-type EntryRoute = 'welcome' | 'profile-setup' | '(member)';
+export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
+
+type EntryRoute = 'welcome' | 'suspended' | 'profile-setup' | '(member)';
 
 function getEntryRoute(user: CurrentUser | undefined): EntryRoute {
     if (!user) {
         return 'welcome';
+    }
+    if (user.isSuspended) {
+        return 'suspended';
     }
     return user.handle === null ? 'profile-setup' : '(member)';
 }
@@ -32,12 +37,21 @@ export default function RootLayout(): ReactNode {
                     redirectTo={{ name: entryRoute }}>
                     <Stack.Screen name="profile-setup" options={{ title: 'Set up your profile' }} />
                 </Stack.Protected>
+                <Stack.Protected
+                    guard={entryRoute === 'suspended'}
+                    redirectTo={{ name: entryRoute }}>
+                    <Stack.Screen name="suspended" options={{ title: 'Shortroll' }} />
+                </Stack.Protected>
+                <Stack.Protected guard={entryRoute !== 'welcome'} redirectTo={{ name: entryRoute }}>
+                    <Stack.Screen name="delete-account" options={{ title: 'Delete account' }} />
+                </Stack.Protected>
                 <Stack.Protected guard={entryRoute === 'welcome'} redirectTo={{ name: entryRoute }}>
                     <Stack.Screen
                         name="welcome"
                         options={{ title: 'Welcome', headerShown: false }}
                     />
                     <Stack.Screen name="sign-in" options={{ title: 'Sign in' }} />
+                    <Stack.Screen name="forgot-password" options={{ title: 'Forgot password' }} />
                     <Stack.Screen name="sign-up" options={{ title: 'Create account' }} />
                 </Stack.Protected>
             </Stack>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { PlatformSignInButtons } from '@/components/auth/PlatformSignInButtons';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -42,6 +43,7 @@ export default function WelcomeScreen(): ReactNode {
                         variant="secondary"
                         onPress={() => router.push('/sign-in')}
                     />
+                    <PlatformSignInButtons />
                 </View>
             </ScrollScreen>
         </SafeAreaView>

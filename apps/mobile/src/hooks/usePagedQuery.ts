@@ -20,3 +20,10 @@ export function usePagedQuery<TPage extends { nextPageToken: string | null }, TI
         select: ({ pages }) => pages.flatMap(getItems),
     });
 }
+
+/** A list's `onEndReached` action. After an error, only Retry loads more. */
+export function requestNextPage(query: PagedQuery<unknown>): void {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isError) {
+        void query.fetchNextPage();
+    }
+}

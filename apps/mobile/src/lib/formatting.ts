@@ -1,3 +1,4 @@
+import { MAX_UNREAD_COUNT } from '@shortroll/contracts/common';
 import { MAX_FEED_COUNT } from '@shortroll/contracts/feed';
 import type { Post } from '@shortroll/contracts/posts';
 import { differenceInMinutes, format, isThisYear, isToday, isYesterday } from 'date-fns';
@@ -10,6 +11,14 @@ export function formatQuantity(count: number, noun: string): string {
 /** The server stops counting at MAX_FEED_COUNT. */
 export function formatCappedCount(count: number): string {
     return count >= MAX_FEED_COUNT ? `${MAX_FEED_COUNT - 1}+` : String(count);
+}
+
+/** Undefined when there is nothing unread. */
+export function formatBadge(unreadCount = 0): string | undefined {
+    if (unreadCount === 0) {
+        return undefined;
+    }
+    return unreadCount >= MAX_UNREAD_COUNT ? `${MAX_UNREAD_COUNT - 1}+` : String(unreadCount);
 }
 
 /** "2:05 PM", "Yesterday, 6:40 PM", "Jan 3, 9:15 AM". */

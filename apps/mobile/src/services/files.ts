@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { createClientId } from '@/lib/clientId';
 import { hashBytes } from './hashing';
 import type { Files } from './types';
@@ -25,6 +26,12 @@ export const files: Files = {
         if (file.exists) {
             file.delete();
         }
+    },
+
+    async shareDownload({ uri, headers }, fileName) {
+        const destination = new File(Paths.cache, fileName);
+        await File.downloadFileAsync(uri, destination, { headers, idempotent: true });
+        await shareAsync(destination.uri);
     },
 
     async appendToForm(form, fieldName, uri) {

@@ -5,8 +5,10 @@ import { dialogs } from './dialogs';
 import { files } from './files';
 import { haptics } from './haptics';
 import { imageCache } from './imageCache';
+import { localNotifications } from './localNotifications';
 import { location } from './location';
 import { photoLibrary } from './photoLibrary';
+import { platformSignIn } from './platformSignIn';
 import { secureStorage } from './secureStorage';
 import type { DeviceServices } from './types';
 
@@ -18,7 +20,9 @@ export const nativeDeviceServices: DeviceServices = {
     files,
     haptics,
     imageCache,
+    localNotifications,
     location,
     photoLibrary,
+    platformSignIn,
     secureStorage,
 };

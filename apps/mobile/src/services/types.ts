@@ -1,6 +1,7 @@
+import type { IdentityProvider } from '@shortroll/contracts/auth';
 import type { ComponentType, Ref } from 'react';
 
-export type ImageFile = { uri: string; width: number; height: number };
+type ImageFile = { uri: string; width: number; height: number };
 export type Size = { width: number; height: number };
 export type RemoteFile = { uri: string; headers: Record<string, string> };
 
@@ -17,7 +18,7 @@ export interface DeviceState {
     subscribeToForeground(listener: (isForeground: boolean) => void): () => void;
 }
 
-export type MenuOption = { label: string; isDestructive?: boolean; onSelect: () => void };
+type MenuOption = { label: string; isDestructive?: boolean; onSelect: () => void };
 
 export interface Dialogs {
     openSystemSettings(): void;
@@ -102,7 +103,28 @@ export interface Files {
     getStoredUri(fileId: string): string;
     deleteStoredFile(fileId: string): void;
     appendToForm(form: FormData, fieldName: string, uri: string): Promise<void>;
+    /** Downloads `file` and opens the share sheet for it. */
+    shareDownload(file: RemoteFile, fileName: string): Promise<void>;
 }
+
+export interface LocalNotifications {
+    requestPermission(): void;
+    /** Replaces a shown notification that has the same `id`. */
+    showNotification(content: {
+        id: string;
+        title: string;
+        body: string;
+        href: string;
+    }): Promise<void>;
+    clearNotifications(): Promise<void>;
+    /** Returns the unsubscriber. */
+    subscribeToPresses(listener: (href: string) => void): () => void;
+}
+
+/** The device's providers. Each resolves to an identity token, or to null if the member cancels. */
+export type PlatformSignIn = Partial<
+    Record<IdentityProvider, (nonce: string) => Promise<string | null>>
+>;
 
 /** The native capabilities that the app uses. An entry point passes them to `AppRoot`. */
 export interface DeviceServices {
@@ -116,4 +138,6 @@ export interface DeviceServices {
     camera: Camera;
     audio: Audio;
     location: Location;
+    localNotifications: LocalNotifications;
+    platformSignIn: PlatformSignIn;
 }

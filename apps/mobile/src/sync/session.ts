@@ -1,5 +1,6 @@
 import { type Session, sessionSchema } from '@shortroll/contracts/auth';
 import { logOut } from '@/api/auth';
+import { deleteCurrentUser } from '@/api/users';
 import { queryClient } from '@/lib/queryClient';
 import type { DeviceServices, SecureStorage } from '@/services/types';
 import { resetDraft } from '@/stores/draftStore';
@@ -47,10 +48,16 @@ async function deleteLocalAccount(services: DeviceServices): Promise<void> {
     }
     ACCOUNT_STORES.forEach((store) => store.deleteAccountState());
     await services.imageCache.clearImages();
+    await services.localNotifications.clearNotifications();
 }
 
 export async function signOut(services: DeviceServices): Promise<void> {
     // Both requests are best effort: signing out must also work offline.
     await Promise.allSettled([sendSeenQueue().finally(logOut)]);
+    await deleteLocalAccount(services);
+}
+
+export async function deleteAccount(services: DeviceServices, handle: string): Promise<void> {
+    await deleteCurrentUser(handle);
     await deleteLocalAccount(services);
 }

@@ -67,6 +67,13 @@ export function createFakeDeviceServices() {
             convertToJpeg: async () => ({ uri: 'file:///cache/converted.jpg' }),
         },
         dialogs: { showMessage: jest.fn(), showOptions: jest.fn(), openSystemSettings: jest.fn() },
+        platformSignIn: {},
+        localNotifications: {
+            requestPermission: jest.fn(),
+            showNotification: jest.fn(),
+            clearNotifications: jest.fn(),
+            subscribeToPresses: jest.fn(() => () => {}),
+        },
         haptics: { playSelection: jest.fn(), playLightImpact: jest.fn() },
         imageCache: { prefetchImage: jest.fn(async () => true), clearImages: jest.fn() },
     };

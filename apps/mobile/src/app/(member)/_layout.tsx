@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { HEADER_OPTIONS } from '@/components/navigation/screenOptions';
 import { SessionBoundary } from '@/contexts/SessionContext';
 import { useSeenQueueFlush } from '@/hooks/feed/useSeenQueueFlush';
+import { useNotificationUpdates } from '@/hooks/useNotificationUpdates';
 import { useRealtimeConnection } from '@/hooks/useRealtime';
 import { useUploadQueue } from '@/hooks/useUploadQueue';
 
@@ -14,6 +15,7 @@ function BackgroundTasks(): null {
     useRealtimeConnection();
     useSeenQueueFlush();
     useUploadQueue();
+    useNotificationUpdates();
     return null;
 }
 
@@ -29,10 +31,16 @@ export default function MemberLayout(): ReactNode {
                     options={{ title: 'Filter', gestureEnabled: false }}
                 />
                 <Stack.Screen name="edit-profile" options={{ title: 'Edit profile' }} />
+                <Stack.Screen name="followers" options={{ title: 'Followers' }} />
+                <Stack.Screen name="following" options={{ title: 'Following' }} />
                 <Stack.Screen name="notifications" options={{ title: 'Notifications' }} />
                 <Stack.Screen name="posts/[id]/edit" options={{ title: 'Edit caption' }} />
                 <Stack.Screen name="posts/[id]/index" options={{ title: 'Photo' }} />
+                <Stack.Screen name="posts/[id]/report" options={{ title: 'Report post' }} />
+                <Stack.Screen name="settings/blocked" options={{ title: 'Blocked accounts' }} />
                 <Stack.Screen name="settings/index" options={{ title: 'Settings' }} />
+                <Stack.Screen name="settings/privacy" options={{ title: 'Privacy' }} />
+                <Stack.Screen name="settings/reports" options={{ title: 'Reports' }} />
                 <Stack.Screen name="users/[id]" options={{ title: 'Profile' }} />
             </Stack>
             <BackgroundTasks />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useDeviceServices } from '@/contexts/DeviceServicesContext';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import { IconButton } from '../ui/IconButton';
 import { AudioButton } from './AudioButton';
 
@@ -11,14 +11,11 @@ export function RecordedClip({
     uri: string;
     onDiscard: () => void;
 }): ReactNode {
-    const { dialogs } = useDeviceServices();
-
-    function confirmDiscard(): void {
-        dialogs.showOptions({
-            title: 'Discard this recording?',
-            options: [{ label: 'Discard', isDestructive: true, onSelect: onDiscard }],
-        });
-    }
+    const confirmDiscard = useConfirmation({
+        title: 'Discard this recording?',
+        confirmLabel: 'Discard',
+        onConfirm: onDiscard,
+    });
 
     return (
         <>

@@ -1,20 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useDeviceServices } from '@/contexts/DeviceServicesContext';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import { resetDraft } from '@/stores/draftStore';
 import { ChipButton } from '../ui/Chip';
 import { Row } from '../ui/Row';
 
 /** Shown on the camera step after the member comes back from a later step. */
 export function DraftBar(): ReactNode {
-    const { dialogs } = useDeviceServices();
-
-    function confirmDiscard(): void {
-        dialogs.showOptions({
-            title: 'Discard your draft?',
-            options: [{ label: 'Discard', isDestructive: true, onSelect: resetDraft }],
-        });
-    }
+    const confirmDiscard = useConfirmation({
+        title: 'Discard your draft?',
+        confirmLabel: 'Discard',
+        onConfirm: resetDraft,
+    });
 
     return (
         <Row icon="image-outline" label="Your draft">

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import { useIsOnline } from '@/hooks/useDeviceState';
 import { useTheme } from '@/hooks/useTheme';
 import {
@@ -16,25 +17,18 @@ import { Typography } from '../ui/Typography';
 
 function QueuedPostRow({ post }: { post: QueuedPost }): ReactNode {
     const { tw } = useTheme();
-    const { files, dialogs } = useDeviceServices();
+    const { files } = useDeviceServices();
     const isOnline = useIsOnline();
     const percent = useUploadProgressStore((progress) =>
         Math.round((progress[post.clientId] ?? 0) * 100),
     );
     const progressText = isOnline ? 'Uploading…' : "Will post when you're back online";
 
-    function confirmDiscard(): void {
-        dialogs.showOptions({
-            title: 'Discard this post?',
-            options: [
-                {
-                    label: 'Discard',
-                    isDestructive: true,
-                    onSelect: () => removeQueuedPost(files, post),
-                },
-            ],
-        });
-    }
+    const confirmDiscard = useConfirmation({
+        title: 'Discard this post?',
+        confirmLabel: 'Discard',
+        onConfirm: () => removeQueuedPost(files, post),
+    });
 
     return (
         <View

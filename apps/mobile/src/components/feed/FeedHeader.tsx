@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Feed } from '@/hooks/feed/useFeed';
 import { useTheme } from '@/hooks/useTheme';
-import { IconButton } from '../ui/IconButton';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { Typography } from '../ui/Typography';
 import { RemainingCountButton } from './RemainingCountButton';
 
@@ -15,11 +14,7 @@ export function FeedHeader({ feed }: { feed: Feed }): ReactNode {
                 Shortroll
             </Typography>
             <RemainingCountButton feed={feed} />
-            <IconButton
-                icon="notifications-outline"
-                label="Notifications"
-                onPress={() => router.push('/notifications')}
-            />
+            <NotificationBell />
         </View>
     );
 }

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { useLikeToggle } from '@/hooks/useLikeToggle';
 import { useTheme } from '@/hooks/useTheme';
 import { formatQuantity } from '@/lib/formatting';
-import { MediaAudioButton } from '../audio/AudioButton';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
+import { PostAudioButtons } from './PostAudioButtons';
 
 type PostFooterProps = PropsWithChildren<{
     post: Post;
@@ -48,12 +48,7 @@ export function PostFooter({
                     <Icon name="chatbubble-outline" />
                     <Typography>{post.commentCount}</Typography>
                 </Touchable>
-                {post.ambientAudioKey && (
-                    <MediaAudioButton label="Sound" mediaKey={post.ambientAudioKey} />
-                )}
-                {post.voiceNoteKey && (
-                    <MediaAudioButton label="Voice note" mediaKey={post.voiceNoteKey} />
-                )}
+                <PostAudioButtons post={post} />
                 {children}
             </View>
             {post.caption !== '' && (

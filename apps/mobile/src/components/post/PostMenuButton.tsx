@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { deletePost } from '@/api/posts';
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import { useSession } from '@/contexts/SessionContext';
 import { useErrorDialog } from '@/hooks/useErrorDialog';
 import { queryClient } from '@/lib/queryClient';
@@ -21,30 +22,33 @@ export function PostMenuButton({ post }: { post: Post }): ReactNode {
         onError: useErrorDialog("Couldn't delete the post"),
     });
 
-    function confirmDeletion(): void {
-        dialogs.showOptions({
-            title: 'Delete this post?',
-            message: "Its likes and comments go with it. This can't be undone.",
-            options: [{ label: 'Delete', isDestructive: true, onSelect: deletion.mutate }],
-        });
-    }
+    const confirmDeletion = useConfirmation({
+        title: 'Delete this post?',
+        message: "Its likes and comments go with it. This can't be undone.",
+        confirmLabel: 'Delete',
+        onConfirm: deletion.mutate,
+    });
 
     function openMenu(): void {
         const ownerOptions = [
             { label: 'Edit caption', onSelect: () => router.push(`/posts/${post.id}/edit`) },
             { label: 'Delete post', isDestructive: true, onSelect: confirmDeletion },
         ];
-        dialogs.showOptions({ title: 'Post options', options: ownerOptions });
+        const viewerOptions = [
+            { label: 'Report post', onSelect: () => router.push(`/posts/${post.id}/report`) },
+        ];
+        dialogs.showOptions({
+            title: 'Post options',
+            options: isOwnPost ? ownerOptions : viewerOptions,
+        });
     }
 
     return (
-        isOwnPost && (
-            <IconButton
-                icon="ellipsis-horizontal"
-                label="Post options"
-                isDisabled={deletion.isPending}
-                onPress={openMenu}
-            />
-        )
+        <IconButton
+            icon="ellipsis-horizontal"
+            label="Post options"
+            isDisabled={deletion.isPending}
+            onPress={openMenu}
+        />
     );
 }

@@ -12,7 +12,7 @@ const MIN_ASPECT_RATIO = 2 / 3;
 type PostPhotoProps = {
     post: Post;
     hasFailed: boolean;
-    onPress: () => void;
+    onPress?: () => void;
     onLoad: () => void;
     onError: () => void;
     onRetry: () => void;
@@ -36,7 +36,8 @@ export function PostPhoto({
             <View style={[tw`w-full`, { aspectRatio }]} />
             <Touchable
                 aria-label={getPhotoLabel(post)}
-                onPress={onPress}
+                disabled={!onPress}
+                onPress={() => onPress?.()}
                 style={tw`absolute inset-0`}>
                 <MediaImage
                     // expo-image requests a failed source again only when it is remounted.

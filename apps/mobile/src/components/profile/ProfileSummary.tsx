@@ -43,8 +43,16 @@ export function ProfileSummary({ profile, isOwnProfile }: ProfileSummaryProps): 
             </View>
             <View style={tw`flex-row flex-wrap justify-center gap-1`}>
                 <ProfileCount count={profile.postCount} label="Photos" />
-                <ProfileCount count={profile.followerCount} label="Followers" />
-                <ProfileCount count={profile.followingCount} label="Following" />
+                <ProfileCount
+                    count={profile.followerCount}
+                    label="Followers"
+                    onPress={isOwnProfile ? () => router.push('/followers') : undefined}
+                />
+                <ProfileCount
+                    count={profile.followingCount}
+                    label="Following"
+                    onPress={isOwnProfile ? () => router.push('/following') : undefined}
+                />
             </View>
             <View style={tw`flex-row flex-wrap justify-center gap-2`}>
                 {isOwnProfile ? (

@@ -13,6 +13,7 @@ import { PostThumbnail } from '../post/PostThumbnail';
 import { PagedList } from '../ui/PagedList';
 import { QueryView } from '../ui/QueryView';
 import { StatusView, type StatusViewProps } from '../ui/StatusView';
+import { BlockMenuButton } from './BlockMenuButton';
 import { ProfileSummary } from './ProfileSummary';
 
 function getEmptyGridStatus(profile: Profile, isOwnProfile: boolean): StatusViewProps {
@@ -47,7 +48,14 @@ export function ProfileView({ userId }: { userId: string }): ReactNode {
         <QueryView query={profileQuery}>
             {(profile) => (
                 <>
-                    {!isOwnProfile && <Stack.Screen options={{ title: `@${profile.handle}` }} />}
+                    {!isOwnProfile && (
+                        <Stack.Screen
+                            options={{
+                                title: `@${profile.handle}`,
+                                headerRight: () => <BlockMenuButton user={profile} />,
+                            }}
+                        />
+                    )}
                     <PagedList
                         query={postsQuery}
                         numColumns={3}

@@ -1,14 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { PagedQuery } from '@/hooks/usePagedQuery';
+import { type PagedQuery, requestNextPage } from '@/hooks/usePagedQuery';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { ErrorView } from './QueryView';
 import { LoadingView } from './StatusView';
 
-type PagedListProps<TItem> = Pick<FlatListProps<TItem>, 'ListHeaderComponent' | 'numColumns'> & {
+type PagedListProps<TItem> = Pick<
+    FlatListProps<TItem>,
+    'ListHeaderComponent' | 'numColumns' | 'onContentSizeChange'
+> & {
+    ref?: Ref<FlatList<TItem>>;
     query: PagedQuery<TItem>;
-    renderItem: (item: TItem) => ReactElement;
+    renderItem: (item: TItem) => ReactElement | null;
     emptyView: ReactElement;
     /** Replaces `query.refetch` as the action of pull to refresh. */
     onRefresh?: () => Promise<unknown>;
@@ -24,12 +28,6 @@ export function PagedList<TItem extends { id: string }>({
 }: PagedListProps<TItem>): ReactNode {
     const insets = useSafeAreaInsets();
     const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
-
-    function handleEndReached(): void {
-        if (query.hasNextPage && !query.isFetchingNextPage && !query.isError) {
-            void query.fetchNextPage();
-        }
-    }
 
     function renderFooter(): ReactElement | undefined {
         if (query.error) {
@@ -47,7 +45,7 @@ export function PagedList<TItem extends { id: string }>({
             data={query.data}
             keyExtractor={(item) => item.id}
             renderItem={({ item }) => renderItem(item)}
-            onEndReached={handleEndReached}
+            onEndReached={() => requestNextPage(query)}
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
             ListFooterComponent={renderFooter()}
