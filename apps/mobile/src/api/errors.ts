@@ -18,15 +18,28 @@ const ERROR_TEXTS_BY_CODE: Record<string, string> = {
     UNSUPPORTED_MEDIA: "That file couldn't be read.",
 };
 
+/** A refused or unacknowledged WebSocket frame. */
+export class FrameError extends Error {
+    readonly code: string;
+
+    constructor(code: string) {
+        super(`frame failed with code ${code}`);
+        this.code = code;
+    }
+}
+
 /** The API error code, or undefined if the server sent no response. */
 export function getErrorCode(error: unknown): string | undefined {
+    if (error instanceof FrameError) {
+        return error.code;
+    }
     return isAxiosError<ErrorResponse | undefined>(error) ? error.response?.data?.code : undefined;
 }
 
 /** Whether the same request can succeed later. A 401 can, after the member signs in again. */
 export function isTransientError(error: unknown): boolean {
     if (!isAxiosError(error)) {
-        return false;
+        return ['NO_ACKNOWLEDGEMENT', 'INTERNAL_ERROR'].includes(getErrorCode(error) ?? '');
     }
     const status = error.response?.status;
     return status === undefined || status >= 500 || [401, 408, 429].includes(status);

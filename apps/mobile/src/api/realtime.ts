@@ -31,6 +31,11 @@ export function subscribeToFrames<TFrame extends Frame>(
     return () => void frameListeners.delete(handleFrame);
 }
 
+/** Has no effect while no socket is open. */
+export function sendFrame<TFrame extends Frame>(frame: TFrame): void {
+    useRealtimeStore.getState().socket?.send(JSON.stringify(frame));
+}
+
 /** Opens one socket. Calls `onFailure` if it closes or stops answering. Returns its closer. */
 function openSocket(token: string, onFailure: () => void): () => void {
     const socket = new WebSocket(REALTIME_URL);

@@ -5,18 +5,24 @@ import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SessionBoundary } from '@/contexts/SessionContext';
 import { useSignOut } from '@/hooks/useSignOut';
 
-export default function ProfileSetupScreen(): ReactNode {
+function SignOutButton(): ReactNode {
     const { requestSignOut, isSigningOut } = useSignOut();
+    return (
+        <Button
+            label="Sign out"
+            variant="plain"
+            isLoading={isSigningOut}
+            onPress={requestSignOut}
+        />
+    );
+}
+
+export default function ProfileSetupScreen(): ReactNode {
     return (
         <SessionBoundary>
             <ScrollScreen>
                 <ProfileForm mode="setup" />
-                <Button
-                    label="Sign out"
-                    variant="plain"
-                    isLoading={isSigningOut}
-                    onPress={requestSignOut}
-                />
+                <SignOutButton />
             </ScrollScreen>
         </SessionBoundary>
     );

@@ -1,5 +1,6 @@
 import { MAX_UNREAD_COUNT } from '@shortroll/contracts/common';
 import { MAX_FEED_COUNT } from '@shortroll/contracts/feed';
+import type { Message } from '@shortroll/contracts/messages';
 import type { Post } from '@shortroll/contracts/posts';
 import { differenceInMinutes, format, isThisYear, isToday, isYesterday } from 'date-fns';
 
@@ -32,6 +33,11 @@ export function formatDateTime(timestamp: string): string {
     return format(timestamp, isThisYear(timestamp) ? 'MMM d, p' : 'PP, p');
 }
 
+/** "2:05 PM" today, otherwise "Jan 3". */
+export function formatShortTime(timestamp: string): string {
+    return format(timestamp, isToday(timestamp) ? 'p' : 'MMM d');
+}
+
 /** "12 minutes ago" within the last hour, otherwise as `formatDateTime`. */
 export function formatRecentTime(timestamp: string): string {
     const ageInMinutes = differenceInMinutes(Date.now(), timestamp);
@@ -46,4 +52,8 @@ export function formatRecentTime(timestamp: string): string {
 /** The screen reader's description of a post's photo. */
 export function getPhotoLabel(post: Post): string {
     return post.altText ?? `Photo by ${post.author.displayName}`;
+}
+
+export function describeMessage({ kind, body }: Message): string {
+    return body ?? (kind === 'photo' ? 'Photo' : 'Voice message');
 }

@@ -8,6 +8,9 @@ import { createFakeDeviceServices } from './fakeDeviceServices';
 import { FakeFeed } from './FakeFeed';
 import { FakeServer } from './FakeServer';
 
+// expo-router's testing library mocks Reanimated without this function, which gestures call.
+jest.requireMock('react-native-reanimated').isSharedValue = () => false;
+
 /** Lets chained zero-delay timers and FlatList's render batches run. */
 const SETTLE_TIME_MS = 60;
 

@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { vi } from 'vitest';
 
 /** Opens a real WebSocket to `app`, which starts listening on loopback if necessary. */
 export async function openSocket(app) {
@@ -18,15 +17,11 @@ export async function openSocket(app) {
 
     /** Removes and returns the oldest received frame of `type`. */
     async function waitForFrame(type) {
-        const frame = await vi.waitUntil(
-            () => frames.find((candidate) => candidate.type === type),
-            {
-                interval: 2,
-                timeout: 10_000,
-            },
-        );
-        frames.splice(frames.indexOf(frame), 1);
-        return frame;
+        const hasType = (frame) => frame.type === type;
+        while (!frames.some(hasType)) {
+            await once(socket, 'message', { signal: AbortSignal.timeout(20_000) });
+        }
+        return frames.splice(frames.findIndex(hasType), 1)[0];
     }
 
     /** Returns the unconsumed frames that the server sent before this call. */

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { HEADER_OPTIONS } from '@/components/navigation/screenOptions';
 import { SessionBoundary } from '@/contexts/SessionContext';
 import { useSeenQueueFlush } from '@/hooks/feed/useSeenQueueFlush';
+import { useMessageQueue, useMessageUpdates } from '@/hooks/messages/useMessageUpdates';
 import { useNotificationUpdates } from '@/hooks/useNotificationUpdates';
 import { useRealtimeConnection } from '@/hooks/useRealtime';
 import { useUploadQueue } from '@/hooks/useUploadQueue';
@@ -15,6 +16,8 @@ function BackgroundTasks(): null {
     useRealtimeConnection();
     useSeenQueueFlush();
     useUploadQueue();
+    useMessageQueue();
+    useMessageUpdates();
     useNotificationUpdates();
     return null;
 }
@@ -30,6 +33,7 @@ export default function MemberLayout(): ReactNode {
                     name="compose/filter"
                     options={{ title: 'Filter', gestureEnabled: false }}
                 />
+                <Stack.Screen name="conversations/[id]" options={{ title: 'Messages' }} />
                 <Stack.Screen name="edit-profile" options={{ title: 'Edit profile' }} />
                 <Stack.Screen name="followers" options={{ title: 'Followers' }} />
                 <Stack.Screen name="following" options={{ title: 'Following' }} />

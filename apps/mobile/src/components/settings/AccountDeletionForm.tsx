@@ -14,7 +14,7 @@ export function AccountDeletionForm(): ReactNode {
     const { user } = useSession();
     const { control, handleSubmit, setError } = useForm({ defaultValues: { handle: '' } });
     const deletion = useMutation({
-        mutationFn: (handle: string) => deleteAccount(services, handle),
+        mutationFn: (handle: string) => deleteAccount(services, user.id, handle),
     });
 
     const submitForm = handleSubmit(({ handle }) => {

@@ -19,6 +19,10 @@ type ComposerProps = PropsWithChildren<{
     onSend: () => void;
 }>;
 
+export function SendButton(props: { isDisabled: boolean; onPress: () => void }): ReactNode {
+    return <IconButton icon="arrow-up-circle" label="Send" size={36} color="accent" {...props} />;
+}
+
 /** A text input with a send button. The children are leading buttons. */
 export function Composer({
     placeholder,
@@ -58,11 +62,7 @@ export function Composer({
                         text === '' && tw`h-11`,
                     ]}
                 />
-                <IconButton
-                    icon="arrow-up-circle"
-                    label="Send"
-                    size={36}
-                    color="accent"
+                <SendButton
                     isDisabled={length === 0 || length > maxLength || isSending}
                     onPress={onSend}
                 />

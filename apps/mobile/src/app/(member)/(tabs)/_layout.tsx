@@ -5,7 +5,9 @@ import { HEADER_OPTIONS } from '@/components/navigation/screenOptions';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSession } from '@/contexts/SessionContext';
+import { useUnreadConversationCount } from '@/hooks/messages/useConversations';
 import { useTheme } from '@/hooks/useTheme';
+import { formatBadge } from '@/lib/formatting';
 
 type TabIconName = 'home' | 'search' | 'camera' | 'chatbubble' | 'person';
 
@@ -36,6 +38,7 @@ function SettingsButton(): ReactNode {
 export default function TabLayout(): ReactNode {
     const { tw } = useTheme();
     const { user } = useSession();
+    const badge = formatBadge(useUnreadConversationCount());
 
     return (
         <Tabs
@@ -51,7 +54,15 @@ export default function TabLayout(): ReactNode {
             />
             <Tabs.Screen name="search" options={createTabOptions('Search', 'search')} />
             <Tabs.Screen name="capture" options={createTabOptions('Capture', 'camera')} />
-            <Tabs.Screen name="messages" options={createTabOptions('Messages', 'chatbubble')} />
+            <Tabs.Screen
+                name="messages"
+                options={{
+                    ...createTabOptions('Messages', 'chatbubble'),
+                    tabBarAccessibilityLabel: badge ? `Messages, ${badge} unread` : 'Messages',
+                    tabBarBadge: badge,
+                    tabBarBadgeStyle: tw`bg-accent text-onAccent`,
+                }}
+            />
             <Tabs.Screen
                 name="profile"
                 options={{
