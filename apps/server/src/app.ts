@@ -6,6 +6,7 @@ import { createHttpServer } from './http/httpServer.ts';
 import { JobQueue } from './jobs/JobQueue.ts';
 import { registerAccessControl } from './modules/auth/accessControl.ts';
 import { registerAuthModule } from './modules/auth/authModule.ts';
+import { registerFederationModule } from './modules/federation/federationModule.ts';
 import { registerFeedModule } from './modules/feed/feedModule.ts';
 import { registerFollowsModule } from './modules/follows/followsModule.ts';
 import { registerLikesModule } from './modules/likes/likesModule.ts';
@@ -38,7 +39,6 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
     registerAccessControl(app);
     registerAuthModule(app);
     registerUsersModule(app);
-    registerSearchModule(app);
     registerFollowsModule(app);
     await registerMediaModule(app);
     registerPostsModule(app);
@@ -50,6 +50,8 @@ export async function buildApp(dependencies: AppDependencies): Promise<App> {
     registerModerationModule(app);
     registerAccountsModule(app);
     registerDiagnosticsModule(app);
+    const lookUpRemote = registerFederationModule(app);
+    registerSearchModule(app, lookUpRemote);
 
     app.addHook('onReady', () => jobQueue.start());
     app.addHook('onClose', async () => {

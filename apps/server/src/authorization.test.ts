@@ -18,6 +18,14 @@ const PUBLIC_ROUTES = [
     'POST /auth/platform',
     'POST /auth/password-reset',
     'POST /crash-reports',
+    // Authorized by HTTP signatures or unguessable URLs.
+    'GET /.well-known/*',
+    'GET /nodeinfo/2.1',
+    'GET /actors/*',
+    'POST /inbox',
+    'POST /actors/{id}/inbox',
+    'GET /federation/media/{token}/{fileName}',
+    'GET /federation/avatars/{id}/{fileName}',
 ];
 
 const ROLES = [

@@ -23,7 +23,8 @@ export type DomainEvents = {
     'post.moderated': [PostRow];
     'post.deleted': [PostRow];
     'comment.created': [PostComment];
-    'comment.deleted': [PostComment];
+    /** Emitted before the row is deleted, while the rows that refer to it still exist. */
+    'comment.deleting': [PostComment];
     'like.created': [{ actorId: number; post: PostRow }];
     'like.removed': [{ actorId: number; post: PostRow }];
 };

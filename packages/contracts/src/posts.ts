@@ -8,6 +8,14 @@ export const MAX_ALT_TEXT_LENGTH = 1500;
 
 export const captionSchema = createTextSchema(MAX_CAPTION_LENGTH);
 
+export const remotePostInfoSchema = z.object({
+    originalUrl: z.string(),
+    extraImageCount: z.int(),
+    isSensitive: z.boolean(),
+    contentWarning: z.string(),
+});
+export type RemotePostInfo = z.infer<typeof remotePostInfoSchema>;
+
 export const postSchema = z.object({
     id: idSchema,
     author: authorSchema,
@@ -24,6 +32,8 @@ export const postSchema = z.object({
     ambientAudioKey: mediaKeySchema.nullable(),
     voiceNoteKey: mediaKeySchema.nullable(),
     visibility: z.enum(['followers', 'public']),
+    /** Null for a local post. */
+    remoteInfo: remotePostInfoSchema.nullable(),
     likeCount: z.int(),
     commentCount: z.int(),
     isLiked: z.boolean(),

@@ -71,8 +71,21 @@ export type Profile = z.infer<typeof profileSchema>;
 export const userSearchQuerySchema = z.object({
     query: z.string().max(300).overwrite(normalizeHandle).min(1),
 });
-export const userListSchema = z.object({ users: z.array(authorSchema) });
-export type UserList = z.infer<typeof userListSchema>;
+
+/** Whether a normalized search query has the form `user@server`. */
+export function isFederatedAddress(query: string): boolean {
+    return /^[^@\s]+@[\p{L}\d.-]+(:\d+)?$/u.test(query);
+}
+
+const userListSchema = z.object({ users: z.array(authorSchema) });
+
+const lookupFailureSchema = z.enum(['federationOff', 'notFound', 'unreachable']);
+export type LookupFailure = z.infer<typeof lookupFailureSchema>;
+
+export const searchResultSchema = userListSchema.extend({
+    lookupFailure: lookupFailureSchema.optional(),
+});
+export type SearchResult = z.infer<typeof searchResultSchema>;
 
 export const userPageSchema = userListSchema.extend({ nextPageToken: nextPageTokenSchema });
 export type UserPage = z.infer<typeof userPageSchema>;

@@ -66,6 +66,82 @@ CREATE TABLE `comments` (
 CREATE UNIQUE INDEX `comments_publicId_unique` ON `comments` (`public_id`);--> statement-breakpoint
 CREATE INDEX `comments_post` ON `comments` (`post_id`);--> statement-breakpoint
 CREATE INDEX `comments_author` ON `comments` (`author_id`);--> statement-breakpoint
+CREATE TABLE `activities` (
+	`actor_id` integer NOT NULL,
+	`type` text NOT NULL,
+	`object_id` integer NOT NULL,
+	`recipient_id` integer NOT NULL,
+	`uri` text NOT NULL,
+	PRIMARY KEY(`actor_id`, `type`, `object_id`),
+	FOREIGN KEY (`actor_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`recipient_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `activities_recipient` ON `activities` (`recipient_id`);--> statement-breakpoint
+CREATE INDEX `activities_uri` ON `activities` (`uri`);--> statement-breakpoint
+CREATE TABLE `contacted_servers` (
+	`member_id` integer NOT NULL,
+	`origin` text NOT NULL,
+	`inbox_url` text NOT NULL,
+	PRIMARY KEY(`member_id`, `origin`),
+	FOREIGN KEY (`member_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `deleted_actors` (
+	`identifier_hash` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `federated_comments` (
+	`comment_id` integer PRIMARY KEY NOT NULL,
+	FOREIGN KEY (`comment_id`) REFERENCES `comments`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `federated_posts` (
+	`post_id` integer PRIMARY KEY NOT NULL,
+	`media_token` text NOT NULL,
+	FOREIGN KEY (`post_id`) REFERENCES `posts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `federated_posts_mediaToken_unique` ON `federated_posts` (`media_token`);--> statement-breakpoint
+CREATE TABLE `federation_cache` (
+	`key` text PRIMARY KEY NOT NULL,
+	`expires_at` integer NOT NULL,
+	`value` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `federation_cache_expiry` ON `federation_cache` (`expires_at`);--> statement-breakpoint
+CREATE TABLE `remote_actors` (
+	`actor_id` integer PRIMARY KEY NOT NULL,
+	`uri` text NOT NULL,
+	`inbox_url` text NOT NULL,
+	`shared_inbox_url` text,
+	`followers_url` text,
+	`avatar_url` text,
+	`fetched_at` integer NOT NULL,
+	FOREIGN KEY (`actor_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `remote_actors_uri_unique` ON `remote_actors` (`uri`);--> statement-breakpoint
+CREATE TABLE `remote_notes` (
+	`uri` text NOT NULL,
+	`author_id` integer NOT NULL,
+	`post_id` integer,
+	`comment_id` integer,
+	PRIMARY KEY(`uri`, `author_id`),
+	FOREIGN KEY (`author_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`post_id`) REFERENCES `posts`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`comment_id`) REFERENCES `comments`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `remote_notes_postId_unique` ON `remote_notes` (`post_id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `remote_notes_commentId_unique` ON `remote_notes` (`comment_id`);--> statement-breakpoint
+CREATE INDEX `remote_notes_author` ON `remote_notes` (`author_id`);--> statement-breakpoint
+CREATE TABLE `signing_keys` (
+	`identifier` text PRIMARY KEY NOT NULL,
+	`private_key` text NOT NULL,
+	`public_key` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `feed_cursors` (
 	`user_id` integer PRIMARY KEY NOT NULL,
 	`created_at` integer NOT NULL,
@@ -260,6 +336,7 @@ CREATE TABLE `posts` (
 	`remote_comment_count` integer DEFAULT 0 NOT NULL,
 	`caption` text DEFAULT '' NOT NULL,
 	`alt_text` text,
+	`remote_info` text,
 	FOREIGN KEY (`author_id`) REFERENCES `actors`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint

@@ -1,3 +1,4 @@
+import type { RemotePostInfo } from '@shortroll/contracts/posts';
 import { index, integer, primaryKey, sqliteTable, text, unique } from 'drizzle-orm/sqlite-core';
 import { createActorReference, type ReferenceColumn } from './actors.ts';
 
@@ -31,6 +32,7 @@ export const posts = sqliteTable(
         remoteCommentCount: integer().notNull().default(0),
         caption: text().notNull().default(''),
         altText: text(),
+        remoteInfo: text({ mode: 'json' }).$type<RemotePostInfo>(),
     },
     (table) => [
         index('posts_author').on(table.authorId, table.createdAt),

@@ -55,7 +55,7 @@ export function getDeletableComment(db: Database, viewerId: number, publicId: st
 
 export function deleteComment({ db, events }: AppContext, postComment: PostComment): void {
     runInTransaction(db, () => {
+        events.emit('comment.deleting', postComment);
         db.delete(comments).where(eq(comments.id, postComment.comment.id)).run();
-        events.emit('comment.deleted', postComment);
     });
 }

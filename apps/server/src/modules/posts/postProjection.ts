@@ -34,6 +34,7 @@ const postColumn = sql`json_object(
     'ambientAudioKey', posts.ambient_audio_key,
     'voiceNoteKey', posts.voice_note_key,
     'visibility', posts.visibility,
+    'remoteInfo', json(posts.remote_info),
     'likeCount', ${countVisibleReactions(posts.localLikeCount, posts.remoteLikeCount)},
     'commentCount', ${countVisibleReactions(posts.localCommentCount, posts.remoteCommentCount)},
     'isLiked', ${convertToJsonBoolean(isLiked)},

@@ -1,13 +1,11 @@
-import { userListSchema, userSearchQuerySchema } from '@shortroll/contracts/users';
+import { searchResultSchema, userSearchQuerySchema } from '@shortroll/contracts/users';
 import type { App } from '../../http/App.ts';
-import { searchByHandlePrefix } from './handleSearch.ts';
+import { type RemoteLookup, searchUsers } from './userSearch.ts';
 
-export function registerSearchModule(app: App): void {
-    const { db } = app.context;
-
+export function registerSearchModule(app: App, lookUpRemote: RemoteLookup): void {
     app.get(
         '/users',
-        { schema: { querystring: userSearchQuerySchema, response: { 200: userListSchema } } },
-        ({ viewer, query }) => ({ users: searchByHandlePrefix(db, viewer.id, query.query) }),
+        { schema: { querystring: userSearchQuerySchema, response: { 200: searchResultSchema } } },
+        ({ viewer, query }) => searchUsers(app.context, viewer, query.query, lookUpRemote),
     );
 }
