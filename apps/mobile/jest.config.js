@@ -16,7 +16,7 @@ module.exports = {
     projects: ['ios', 'android'].map((platform) => ({
         displayName: platform,
         preset: `jest-expo/${platform}`,
-        resolver: 'react-native-worklets/jest/resolver',
+        resolver: 'react-native-reanimated/jest/resolver',
         moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
         // Loads CanvasKit, so Skia renders real pixels.
         testEnvironment: '@shopify/react-native-skia/jestEnv.js',

@@ -15,6 +15,7 @@ export const test = baseTest.extend({
                 DATA_DIRECTORY: directory.path,
                 LOG_LEVEL: 'error',
                 RATE_LIMIT_ENABLED: 'false',
+                FEDERATION_ALLOW_PRIVATE_ADDRESSES: 'true',
             }),
         );
         await directory.remove();

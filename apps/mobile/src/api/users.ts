@@ -1,4 +1,4 @@
-import type { CurrentUser, Profile, ProfileUpdate, UserList } from '@shortroll/contracts/users';
+import type { CurrentUser, Profile, ProfileUpdate, SearchResult } from '@shortroll/contracts/users';
 import { API_URL } from '@/constants/environment';
 import type { RemoteFile } from '@/services/types';
 import { getAuthHeaders } from '@/stores/sessionStore';
@@ -25,6 +25,6 @@ export function getProfile(userId: string): Promise<Profile> {
     return sendRequest('GET', `/users/${userId}`);
 }
 
-export function searchUsers(query: string): Promise<UserList> {
+export function searchUsers(query: string): Promise<SearchResult> {
     return sendRequest('GET', '/users', { params: { query } });
 }

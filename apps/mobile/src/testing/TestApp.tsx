@@ -8,8 +8,11 @@ import { createFakeDeviceServices } from './fakeDeviceServices';
 import { FakeFeed } from './FakeFeed';
 import { FakeServer } from './FakeServer';
 
-// expo-router's testing library mocks Reanimated without this function, which gestures call.
-jest.requireMock('react-native-reanimated').isSharedValue = () => false;
+// expo-router's testing library installs a Reanimated mock that lacks these two exports.
+Object.assign(jest.requireMock('react-native-reanimated'), {
+    isSharedValue: () => false,
+    LayoutAnimationConfig: ({ children }) => children,
+});
 
 /** Lets chained zero-delay timers and FlatList's render batches run. */
 const SETTLE_TIME_MS = 60;

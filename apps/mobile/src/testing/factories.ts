@@ -43,6 +43,7 @@ export function createPost(fields = {}) {
         ambientAudioKey: null,
         voiceNoteKey: null,
         visibility: 'followers',
+        remoteInfo: null,
         likeCount: 0,
         commentCount: 0,
         isLiked: false,

@@ -1,11 +1,13 @@
 import type { Post } from '@shortroll/contracts/posts';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { Linking, View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { getPhotoLabel } from '@/lib/formatting';
 import { Button } from '../ui/Button';
+import { ChipButton } from '../ui/Chip';
 import { MediaImage } from '../ui/MediaImage';
 import { Touchable } from '../ui/Touchable';
+import { SensitiveCover } from './SensitiveCover';
 
 const MIN_ASPECT_RATIO = 2 / 3;
 
@@ -28,6 +30,7 @@ export function PostPhoto({
     onRetry,
 }: PostPhotoProps): ReactNode {
     const { tw } = useTheme();
+    const { remoteInfo } = post;
     const aspectRatio = Math.max(post.width / post.height, MIN_ASPECT_RATIO);
 
     return (
@@ -52,6 +55,18 @@ export function PostPhoto({
                     style={tw`flex-1`}
                 />
             </Touchable>
+            {remoteInfo && remoteInfo.extraImageCount > 0 && (
+                <View style={tw`absolute bottom-1 right-3`}>
+                    <ChipButton
+                        label={`+${remoteInfo.extraImageCount} more`}
+                        trailingIcon="open-outline"
+                        onPress={() => Linking.openURL(remoteInfo.originalUrl)}
+                    />
+                </View>
+            )}
+            {remoteInfo?.isSensitive && (
+                <SensitiveCover contentWarning={remoteInfo.contentWarning} />
+            )}
             {hasFailed && (
                 <View style={tw`absolute inset-0 items-center justify-center`}>
                     <Button

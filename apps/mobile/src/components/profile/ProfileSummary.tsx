@@ -41,19 +41,22 @@ export function ProfileSummary({ profile, isOwnProfile }: ProfileSummaryProps): 
                     </Typography>
                 )}
             </View>
-            <View style={tw`flex-row flex-wrap justify-center gap-1`}>
-                <ProfileCount count={profile.postCount} label="Photos" />
-                <ProfileCount
-                    count={profile.followerCount}
-                    label="Followers"
-                    onPress={isOwnProfile ? () => router.push('/followers') : undefined}
-                />
-                <ProfileCount
-                    count={profile.followingCount}
-                    label="Following"
-                    onPress={isOwnProfile ? () => router.push('/following') : undefined}
-                />
-            </View>
+            {/* This server knows only part of a remote account's posts and follows. */}
+            {!profile.isRemote && (
+                <View style={tw`flex-row flex-wrap justify-center gap-1`}>
+                    <ProfileCount count={profile.postCount} label="Photos" />
+                    <ProfileCount
+                        count={profile.followerCount}
+                        label="Followers"
+                        onPress={isOwnProfile ? () => router.push('/followers') : undefined}
+                    />
+                    <ProfileCount
+                        count={profile.followingCount}
+                        label="Following"
+                        onPress={isOwnProfile ? () => router.push('/following') : undefined}
+                    />
+                </View>
+            )}
             <View style={tw`flex-row flex-wrap justify-center gap-2`}>
                 {isOwnProfile ? (
                     <Button

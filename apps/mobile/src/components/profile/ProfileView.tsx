@@ -25,6 +25,10 @@ function getEmptyGridStatus(profile: Profile, isOwnProfile: boolean): StatusView
         const message = 'Their photos appear here once they accept you as a follower.';
         return { icon: 'lock-closed-outline', title: 'This account is private', message };
     }
+    if (profile.isRemote) {
+        const message = 'Photos they share while you follow them appear here and in your feed.';
+        return { icon: 'globe-outline', title: 'This account is on another server', message };
+    }
     if (profile.postCount > 0) {
         const message = 'Follow them to see their photos.';
         return { icon: 'lock-closed-outline', title: 'Shared with followers', message };

@@ -1,4 +1,4 @@
-import { normalizeHandle } from '@shortroll/contracts/users';
+import { isFederatedAddress, normalizeHandle } from '@shortroll/contracts/users';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, TextInput, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
@@ -13,6 +13,35 @@ export default function SearchScreen(): ReactNode {
     const { tw, colors } = useTheme();
     const [inputText, setInputText] = useState('');
     const [searchText] = useDebounce(normalizeHandle(inputText), SEARCH_DEBOUNCE_MS);
+    const [submittedText, setSubmittedText] = useState('');
+
+    function submitSearch(): void {
+        setSubmittedText(normalizeHandle(inputText));
+    }
+
+    function renderResults(): ReactNode {
+        if (searchText === '') {
+            return (
+                <StatusView
+                    icon="people-outline"
+                    title="Find your friends"
+                    message="Type a handle, or name@server for someone on another server."
+                />
+            );
+        }
+        // A partly typed address names a different server, so a lookup waits for the member.
+        if (isFederatedAddress(searchText) && searchText !== submittedText) {
+            return (
+                <StatusView
+                    icon="globe-outline"
+                    title={searchText}
+                    message="This looks like an address on another server."
+                    action={{ label: 'Look up', onPress: submitSearch }}
+                />
+            );
+        }
+        return <SearchResults searchText={searchText} />;
+    }
 
     return (
         <View style={tw`flex-1`}>
@@ -30,6 +59,7 @@ export default function SearchScreen(): ReactNode {
                     clearButtonMode="while-editing"
                     keyboardType="email-address"
                     returnKeyType="search"
+                    onSubmitEditing={submitSearch}
                     style={tw`min-h-11 min-w-0 flex-1 text-[17px] text-text`}
                 />
             </View>
@@ -37,15 +67,7 @@ export default function SearchScreen(): ReactNode {
                 keyboardDismissMode="on-drag"
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={tw`grow`}>
-                {searchText === '' ? (
-                    <StatusView
-                        icon="people-outline"
-                        title="Find your friends"
-                        message="Type a handle. Shortroll never suggests accounts."
-                    />
-                ) : (
-                    <SearchResults searchText={searchText} />
-                )}
+                {renderResults()}
             </ScrollView>
         </View>
     );
