@@ -13,6 +13,15 @@ import type { App } from './App.ts';
 import { handleError, handleUnknownRoute } from './errorHandler.ts';
 
 const MAX_REQUESTS_PER_MINUTE = 1200;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
+/** Node closes idle connections once; one that is busy then would stay open for keep-alive. */
+function closeConnectionsOnShutdown(app: App): void {
+    app.addHook('preClose', async () => {
+        const timer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+        app.server.once('close', () => clearInterval(timer));
+    });
+}
 
 /** Creates the Fastify instance with the behaviour that all routes share. */
 export async function createHttpServer(config: Config): Promise<App> {
@@ -28,6 +37,7 @@ export async function createHttpServer(config: Config): Promise<App> {
     app.setSerializerCompiler(() => JSON.stringify);
     app.setErrorHandler(handleError);
     app.setNotFoundHandler(handleUnknownRoute);
+    closeConnectionsOnShutdown(app);
 
     await app.register(helmet);
     await app.register(swagger, {

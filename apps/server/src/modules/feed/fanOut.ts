@@ -6,6 +6,7 @@ import { actors } from '../../db/schema/actors.ts';
 import { feedEntries } from '../../db/schema/feed.ts';
 import { follows } from '../../db/schema/follows.ts';
 import { posts } from '../../db/schema/posts.ts';
+import { cacheStatement, createParameter } from '../../db/statements.ts';
 import type { JobType } from '../../jobs/JobQueue.ts';
 import { signalFeedChange } from './feedSignals.ts';
 
@@ -18,6 +19,27 @@ export const fanOutJob: JobType<FanOutPosition> = {
     name: 'feed.fanOut',
     payloadSchema: z.object({ postId: z.int(), afterFollowerId: z.int() }),
 };
+
+const getInsertEntryStatement = cacheStatement((db) =>
+    db
+        .insert(feedEntries)
+        .values({
+            userId: createParameter('userId'),
+            isSeen: false,
+            createdAt: createParameter('createdAt'),
+            postId: createParameter('postId'),
+        })
+        .onConflictDoNothing()
+        .prepare(),
+);
+
+/** An existing entry keeps its seen state. */
+export function insertUnseenEntry(
+    db: Database,
+    entry: { userId: number; createdAt: number; postId: number },
+): void {
+    getInsertEntryStatement(db).run(entry);
+}
 
 function listLocalFollowerIds(db: Database, authorId: number, afterFollowerId: number): number[] {
     return db
@@ -51,10 +73,9 @@ export function fanOutPost(context: AppContext, { postId, afterFollowerId }: Fan
     }
     const { createdAt } = post;
     runInTransaction(db, () => {
-        db.insert(feedEntries)
-            .values(followerIds.map((userId) => ({ userId, isSeen: false, createdAt, postId })))
-            .onConflictDoNothing()
-            .run();
+        for (const userId of followerIds) {
+            insertUnseenEntry(db, { userId, createdAt, postId });
+        }
         if (followerIds.length === ENTRY_BATCH_SIZE) {
             jobQueue.enqueueJob(fanOutJob, { postId, afterFollowerId: lastFollowerId });
         }

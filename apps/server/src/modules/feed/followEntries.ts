@@ -5,6 +5,7 @@ import { feedEntries } from '../../db/schema/feed.ts';
 import { posts } from '../../db/schema/posts.ts';
 import type { FollowPair } from '../../events.ts';
 import { getActorById } from '../users/actors.ts';
+import { insertUnseenEntry } from './fanOut.ts';
 import { signalFeedChange } from './feedSignals.ts';
 
 const BACKFILL_WINDOW_MS = 7 * DAY_MS;
@@ -27,18 +28,14 @@ function listBackfillPosts(
     return recentPosts.length > 0 ? recentPosts : newestPosts.slice(0, 1);
 }
 
-/** Adds recent posts of a newly followed account. An existing entry keeps its seen state. */
+/** Adds recent posts of a newly followed account. */
 export function backfillFeed(context: AppContext, { followerId, followeeId }: FollowPair): void {
     const { db } = context;
     if (getActorById(db, followerId).isRemote) {
         return;
     }
-    const backfillPosts = listBackfillPosts(context, followeeId);
-    if (backfillPosts.length > 0) {
-        db.insert(feedEntries)
-            .values(backfillPosts.map((post) => ({ ...post, userId: followerId, isSeen: false })))
-            .onConflictDoNothing()
-            .run();
+    for (const post of listBackfillPosts(context, followeeId)) {
+        insertUnseenEntry(db, { ...post, userId: followerId });
     }
     signalFeedChange(context, followerId);
 }

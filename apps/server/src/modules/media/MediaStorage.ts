@@ -1,7 +1,8 @@
-import { mkdir, open, rm } from 'node:fs/promises';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { MediaSize } from '@shortroll/contracts/media';
-import writeFileAtomic from 'write-file-atomic';
+
+const PARTIAL_FILE_SUFFIX = '.partial';
 
 /** Media files on the local disk, sharded by the first two characters of the key. */
 export class MediaStorage {
@@ -19,18 +20,22 @@ export class MediaStorage {
         return path.join(this.rootDirectory, this.getRelativePath(key, size));
     }
 
-    /** Resolves after the file and its directory entry are synced. Leaves no partial file. */
+    /** Resolves after the file and its directory entry are synced. */
     async writeFile(key: string, size: MediaSize, bytes: Buffer): Promise<void> {
         const filePath = this.getAbsolutePath(key, size);
         await mkdir(path.dirname(filePath), { recursive: true });
-        await writeFileAtomic(filePath, bytes);
+        await writeFile(filePath + PARTIAL_FILE_SUFFIX, bytes, { flush: true });
+        await rename(filePath + PARTIAL_FILE_SUFFIX, filePath);
         await using directory = await open(path.dirname(filePath));
         await directory.sync();
     }
 
-    /** Idempotent. Deletes every size of `key`. */
+    /** Idempotent. Deletes every size of `key`, and what a failed write left of it. */
     async deleteFiles(key: string): Promise<void> {
-        await rm(this.getAbsolutePath(key, 'full'), { force: true });
-        await rm(this.getAbsolutePath(key, 'thumbnail'), { force: true });
+        for (const size of ['full', 'thumbnail'] as const) {
+            const filePath = this.getAbsolutePath(key, size);
+            await rm(filePath, { force: true });
+            await rm(filePath + PARTIAL_FILE_SUFFIX, { force: true });
+        }
     }
 }

@@ -19,11 +19,15 @@ import {
     listReplyRecipients,
 } from './noteDocuments.ts';
 
-const OUTBOX_PAGE_SIZE = 20;
+/** Small, because JSON-LD compaction blocks the event loop for about 1 ms per item. */
+const OUTBOX_PAGE_SIZE = 3;
 
 type FederationRequest = RequestContext<AppContext>;
 
 async function findSignerId(request: FederationRequest): Promise<number | undefined> {
+    if (!request.request.headers.has('signature')) {
+        return undefined;
+    }
     const documentLoader = await request.getDocumentLoader({ identifier: SERVER_ACTOR.identifier });
     const signer = await request.getSignedKeyOwner({ documentLoader });
     const actor = findRemoteActorByUri(request.data.db, signer?.id ?? null);
