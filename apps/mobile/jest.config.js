@@ -5,6 +5,7 @@ const TRANSFORMED_PACKAGES = [
     '@?react-native',
     '@?expo',
     '@shopify',
+    '@notifee',
     'standard-navigation',
     'uuid',
     'p-limit',
