@@ -15,7 +15,7 @@ export const SEED_ACCOUNTS: SeedAccount[] = [
         displayName: 'Maya Lindqvist',
         bio: 'Mountains, mostly. Sometimes lunch.',
         isPrivate: true,
-        note: 'start here: more than a page of unseen posts',
+        note: 'start here: more than a page of unseen posts; a moderator',
     },
     {
         handle: 'theo',

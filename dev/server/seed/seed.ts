@@ -1,3 +1,4 @@
+import { runAdminCommand } from '@shortroll/server/admin/commands';
 import { MINUTE_MS } from '@shortroll/server/clock';
 import type { Config } from '@shortroll/server/config';
 import { markPostsSeen } from '@shortroll/server/modules/feed/seenState';
@@ -18,6 +19,7 @@ export async function seedDataDirectory(config: Config): Promise<void> {
     const { context } = app;
 
     const members = await seedMembers(context);
+    await runAdminCommand(context, ['grant-moderator', members.mainMember.handle ?? '']);
     for (let postIndex = 0; postIndex < POST_COUNT; postIndex++) {
         currentTime += POST_INTERVAL_MS;
         const post = await seedPost(context, members, postIndex);
