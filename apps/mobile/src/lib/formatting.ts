@@ -2,6 +2,7 @@ import { MAX_UNREAD_COUNT } from '@shortroll/contracts/common';
 import { MAX_FEED_COUNT } from '@shortroll/contracts/feed';
 import type { Message } from '@shortroll/contracts/messages';
 import type { Post } from '@shortroll/contracts/posts';
+import type { Author } from '@shortroll/contracts/users';
 import { differenceInMinutes, format, isThisYear, isToday, isYesterday } from 'date-fns';
 
 /** "1 photo", "2 photos". */
@@ -47,6 +48,11 @@ export function formatRecentTime(timestamp: string): string {
     return ageInMinutes < 60
         ? `${formatQuantity(ageInMinutes, 'minute')} ago`
         : formatDateTime(timestamp);
+}
+
+/** Includes a remote account's address, because its display name can imitate a member's. */
+export function formatByline(timestamp: string, { isRemote, handle }: Author): string {
+    return formatRecentTime(timestamp) + (isRemote ? ` · @${handle}` : '');
 }
 
 /** The screen reader's description of a post's photo. */

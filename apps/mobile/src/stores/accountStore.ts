@@ -28,6 +28,10 @@ export function createAccountStore<TState extends object>(
         async loadAccountState(userId: string): Promise<void> {
             store.persist.setOptions({ name: `${userId}/${name}` });
             await store.persist.rehydrate();
+            // After a read error, the state would still be that of the previous account.
+            if (!store.persist.hasHydrated()) {
+                store.setState(initialState);
+            }
         },
         deleteAccountState(): void {
             store.setState(initialState);

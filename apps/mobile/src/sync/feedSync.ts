@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { getFeedPage, reportAllPostsSeen } from '@/api/feed';
 import { appendPage, clearUnseenLabels, getNextPageToken } from '@/lib/feed/feedList';
@@ -18,6 +19,9 @@ function runListRequest(loadData: () => Promise<void>): Promise<boolean> {
     return runExclusively(async () => {
         try {
             await loadData();
+            if (!isStatusCheckQueued && !useFeedViewStore.getState().hasRequestFailed) {
+                useFeedViewStore.setState({ isStatusStale: false });
+            }
             return true;
         } catch {
             useFeedViewStore.setState({ hasRequestFailed: true });
@@ -37,7 +41,8 @@ export function showCachedPages(): void {
 
 /** Cold start: falls back to the cached pages if the first page fails or is slow. */
 export async function startFeed(): Promise<void> {
-    const fallbackTimer = setTimeout(showCachedPages, CACHE_FALLBACK_DELAY_MS);
+    const fallbackDelayMs = onlineManager.isOnline() ? CACHE_FALLBACK_DELAY_MS : 0;
+    const fallbackTimer = setTimeout(showCachedPages, fallbackDelayMs);
     const isLoaded = await runListRequest(async () => {
         const page = await requestFirstPage();
         const { source, hasScrolled } = useFeedViewStore.getState();
@@ -88,9 +93,6 @@ export function checkFeedStatus(): void {
             replaceList(await requestFirstPage());
         } else {
             await loadStatus();
-        }
-        if (!isStatusCheckQueued) {
-            useFeedViewStore.setState({ isStatusStale: false });
         }
     });
 }

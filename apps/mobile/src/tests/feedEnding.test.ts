@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
     flickToEnd,
     openFeed,
+    pullToRefresh,
     queryCaughtUpCard,
     readRow,
     scrollToRow,
@@ -53,6 +54,16 @@ describe('the caught-up card', () => {
         await runAndSettle(deliverResponses);
 
         expect(cardDuringCheck).toBeNull();
+        expect(queryCaughtUpCard()).toBeOnTheScreen();
+    });
+
+    it('returns when a refresh follows a failed status check', async () => {
+        await openFeed(app);
+        app.server.failRoute('POST /feed/status');
+        await app.receiveFrame({ type: 'feed.changed' });
+
+        await pullToRefresh();
+
         expect(queryCaughtUpCard()).toBeOnTheScreen();
     });
 

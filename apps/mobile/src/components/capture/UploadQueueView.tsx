@@ -62,9 +62,22 @@ function QueuedPostRow({ post }: { post: QueuedPost }): ReactNode {
     );
 }
 
-export function UploadQueueView({ maxPostCount }: { maxPostCount?: number }): ReactNode {
+export function UploadQueueView({ maxPostCount }: { maxPostCount: number }): ReactNode {
+    const { tw } = useTheme();
     const posts = useUploadQueueStore((queue) => queue.posts);
-    return posts
-        .slice(0, maxPostCount)
-        .map((post) => <QueuedPostRow key={post.clientId} post={post} />);
+    return (
+        <>
+            {posts.slice(0, maxPostCount).map((post) => (
+                <QueuedPostRow key={post.clientId} post={post} />
+            ))}
+            {posts.length > maxPostCount && (
+                <Typography
+                    variant="caption"
+                    color="secondaryText"
+                    style={tw`bg-background px-4 py-1`}>
+                    {posts.length - maxPostCount} more waiting
+                </Typography>
+            )}
+        </>
+    );
 }

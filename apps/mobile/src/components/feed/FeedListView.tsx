@@ -1,9 +1,8 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { FlatList, View } from 'react-native';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { FlatList, type LayoutChangeEvent, View } from 'react-native';
 import type { Feed } from '@/hooks/feed/useFeed';
 import { useFeedScrolling } from '@/hooks/feed/useFeedScrolling';
 import type { FinalRow } from '@/hooks/feed/useFinalRow';
-import { useLargestHeight } from '@/hooks/useLargestHeight';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useTheme } from '@/hooks/useTheme';
 import type { FeedRow } from '@/lib/feed/feedList';
@@ -30,10 +29,19 @@ export function FeedListView({ feed, finalRow }: { feed: Feed; finalRow: FinalRo
     const { tw } = useTheme();
     const { listRef, handleScroll } = useFeedScrolling<ListRow>();
     const refreshControl = useRefreshControl(refreshFeed);
-    const [viewportHeight, handleViewportLayout] = useLargestHeight();
+    const [viewportHeight, setViewportHeight] = useState<number>();
     // At the end of the list, a final item that shrinks would pull the posts above it down.
-    const [finalRowHeight, handleFinalRowLayout] = useLargestHeight();
+    const [finalRowHeight, setFinalRowHeight] = useState(0);
     const rows = useMemo(() => [...feed.rows, finalRow], [feed.rows, finalRow]);
+
+    // A hidden screen can report a height of 0.
+    function handleViewportLayout({ nativeEvent }: LayoutChangeEvent): void {
+        setViewportHeight(nativeEvent.layout.height || viewportHeight);
+    }
+
+    function handleFinalRowLayout({ nativeEvent }: LayoutChangeEvent): void {
+        setFinalRowHeight(Math.max(Math.round(nativeEvent.layout.height), finalRowHeight));
+    }
 
     function renderRow({ item: row }: { item: ListRow }): ReactElement {
         switch (row.type) {

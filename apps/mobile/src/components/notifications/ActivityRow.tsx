@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
-import { formatRecentTime } from '@/lib/formatting';
+import { formatByline } from '@/lib/formatting';
 import { describeNotification, getNotificationHref } from '@/lib/notificationContent';
 import { Avatar } from '../ui/Avatar';
 import { MediaImage } from '../ui/MediaImage';
@@ -25,8 +25,7 @@ export function ActivityRow({ notification }: { notification: Notification }): R
                     {describeNotification(notification)}
                 </Typography>
                 <Typography variant="caption" color="secondaryText" numberOfLines={1}>
-                    {formatRecentTime(notification.createdAt)}
-                    {actor.isRemote && ` · @${actor.handle}`}
+                    {formatByline(notification.createdAt, actor)}
                 </Typography>
             </View>
             {!notification.isRead && <UnreadDot />}

@@ -9,7 +9,7 @@ import { useSession } from '@/contexts/SessionContext';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useErrorDialog } from '@/hooks/useErrorDialog';
 import { useTheme } from '@/hooks/useTheme';
-import { formatRecentTime } from '@/lib/formatting';
+import { formatByline } from '@/lib/formatting';
 import { queryClient } from '@/lib/queryClient';
 import { Avatar } from '../ui/Avatar';
 import { IconButton } from '../ui/IconButton';
@@ -48,7 +48,7 @@ export function CommentRow({ comment, post }: { comment: Comment; post: Post }):
                     {author.displayName}
                     {'  '}
                     <Typography variant="caption" color="secondaryText" style={tw`font-normal`}>
-                        {formatRecentTime(comment.createdAt)}
+                        {formatByline(comment.createdAt, author)}
                     </Typography>
                 </Typography>
                 <Typography selectable>{comment.text}</Typography>

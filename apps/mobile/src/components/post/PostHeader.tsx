@@ -2,7 +2,7 @@ import type { Post } from '@shortroll/contracts/posts';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
-import { formatRecentTime } from '@/lib/formatting';
+import { formatByline } from '@/lib/formatting';
 import { UserRow } from '../profile/UserRow';
 import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
@@ -13,7 +13,10 @@ type PostHeaderProps = { post: Post; hasUnseenLabel?: boolean };
 export function PostHeader({ post, hasUnseenLabel = false }: PostHeaderProps): ReactNode {
     const { tw } = useTheme();
     return (
-        <UserRow user={post.author} subtitle={formatRecentTime(post.createdAt)} avatarSize={34}>
+        <UserRow
+            user={post.author}
+            subtitle={formatByline(post.createdAt, post.author)}
+            avatarSize={34}>
             <View style={tw`max-w-1/2 items-end gap-1`}>
                 {hasUnseenLabel && <Chip label="Not seen yet" />}
                 {post.isHidden && <Chip label="Hidden by a moderator" />}

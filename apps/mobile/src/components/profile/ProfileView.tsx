@@ -8,7 +8,6 @@ import { useSession } from '@/contexts/SessionContext';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { getPhotoLabel } from '@/lib/formatting';
 import { queryClient } from '@/lib/queryClient';
-import { UploadQueueView } from '../capture/UploadQueueView';
 import { PostThumbnail } from '../post/PostThumbnail';
 import { PagedList } from '../ui/PagedList';
 import { QueryView } from '../ui/QueryView';
@@ -64,10 +63,7 @@ export function ProfileView({ userId }: { userId: string }): ReactNode {
                         query={postsQuery}
                         numColumns={3}
                         ListHeaderComponent={
-                            <>
-                                <ProfileSummary profile={profile} isOwnProfile={isOwnProfile} />
-                                {isOwnProfile && <UploadQueueView />}
-                            </>
+                            <ProfileSummary profile={profile} isOwnProfile={isOwnProfile} />
                         }
                         renderItem={(post) => (
                             <PostThumbnail post={post} label={getPhotoLabel(post)} />
