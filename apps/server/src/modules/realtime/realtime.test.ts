@@ -4,6 +4,7 @@ import { connectSocket, openSocket } from '../../testing/sockets.ts';
 import { createTestApp } from '../../testing/testApp.ts';
 import { createDevice, createTestUser } from '../../testing/users.ts';
 
+const POLICY_VIOLATION_CLOSE_CODE = 1008;
 const MESSAGE_TOO_BIG_CLOSE_CODE = 1009;
 
 let app, user;
@@ -46,6 +47,17 @@ it('closes a socket that sends an oversized frame', async () => {
     socket.sendText('x'.repeat(MAX_FRAME_BYTES + 1));
 
     expect(await socket.closeCode).toBe(MESSAGE_TOO_BIG_CLOSE_CODE);
+});
+
+it('closes a socket that sends over 300 frames in a minute', async () => {
+    const limitedApp = await createTestApp({ environment: { RATE_LIMIT_ENABLED: 'true' } });
+    const socket = await connectSocket(createTestUser(limitedApp));
+
+    for (let frameIndex = 0; frameIndex < 300; frameIndex++) {
+        socket.sendFrame({ type: 'ping' });
+    }
+
+    expect(await socket.closeCode).toBe(POLICY_VIOLATION_CLOSE_CODE);
 });
 
 it('closes only the socket of the session that logs out', async () => {

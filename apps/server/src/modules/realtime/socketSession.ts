@@ -7,12 +7,16 @@ import {
     HEARTBEAT_INTERVAL_MS,
     UNAUTHORIZED_CLOSE_CODE,
 } from '@shortroll/contracts/realtime';
+import { MINUTE_MS } from '../../clock.ts';
+import { ApiError } from '../../http/ApiError.ts';
 import type { App } from '../../http/App.ts';
 import { assertAccess } from '../auth/accessControl.ts';
 import { authenticateToken } from '../auth/sessions.ts';
 import { describeFrameError } from './frameErrors.ts';
 import { type Connection, sendFrame } from './RealtimeHub.ts';
-import { ApiError } from '../../http/ApiError.ts';
+
+const MAX_FRAMES_PER_MINUTE = 300;
+const POLICY_VIOLATION_CLOSE_CODE = 1008;
 
 /** Handlers of client frames, by frame type. Each handler validates the rest of its frame. */
 export type FrameHandlers = Map<string, (connection: Connection, frame: Frame) => void>;
@@ -32,6 +36,20 @@ function startHeartbeat(socket: WebSocket): void {
         isAwaitingPong = false;
     });
     socket.once('close', () => clearInterval(heartbeatTimer));
+}
+
+function limitFrameRate(socket: WebSocket): void {
+    let frameCount = 0;
+    const windowTimer = setInterval(() => {
+        frameCount = 0;
+    }, MINUTE_MS);
+    socket.on('message', () => {
+        frameCount++;
+        if (frameCount > MAX_FRAMES_PER_MINUTE) {
+            socket.close(POLICY_VIOLATION_CLOSE_CODE);
+        }
+    });
+    socket.once('close', () => clearInterval(windowTimer));
 }
 
 function authenticateSocket({ context }: App, socket: WebSocket, frame: Frame): Connection {
@@ -57,6 +75,9 @@ export function serveSocket(app: App, socket: WebSocket, handlers: FrameHandlers
     const authTimer = setTimeout(() => socket.close(UNAUTHORIZED_CLOSE_CODE), AUTH_TIMEOUT_MS);
     socket.once('close', () => clearTimeout(authTimer));
     startHeartbeat(socket);
+    if (app.context.config.RATE_LIMIT_ENABLED) {
+        limitFrameRate(socket);
+    }
 
     socket.on('message', (data: Buffer) => {
         // A client can keep sending during the closing handshake, after its session has ended.
