@@ -4,23 +4,23 @@ import type { DomainEvents } from './events.ts';
 import type { App } from './http/App.ts';
 import { createHttpServer } from './http/httpServer.ts';
 import { JobQueue } from './jobs/JobQueue.ts';
+import { registerAccountsModule } from './modules/accounts/accountsModule.ts';
 import { registerAccessControl } from './modules/auth/accessControl.ts';
 import { registerAuthModule } from './modules/auth/authModule.ts';
+import { registerCommentsModule } from './modules/comments/commentsModule.ts';
+import { registerDiagnosticsModule } from './modules/diagnostics/diagnosticsModule.ts';
 import { registerFederationModule } from './modules/federation/federationModule.ts';
 import { registerFeedModule } from './modules/feed/feedModule.ts';
 import { registerFollowsModule } from './modules/follows/followsModule.ts';
 import { registerLikesModule } from './modules/likes/likesModule.ts';
 import { registerMediaModule } from './modules/media/mediaModule.ts';
 import { registerMessagesModule } from './modules/messages/messagesModule.ts';
+import { registerModerationModule } from './modules/moderation/moderationModule.ts';
+import { registerNotificationsModule } from './modules/notifications/notificationsModule.ts';
 import { registerPostsModule } from './modules/posts/postsModule.ts';
 import { RealtimeHub } from './modules/realtime/RealtimeHub.ts';
 import { registerRealtimeModule } from './modules/realtime/realtimeModule.ts';
 import { registerSearchModule } from './modules/search/searchModule.ts';
-import { registerCommentsModule } from './modules/comments/commentsModule.ts';
-import { registerNotificationsModule } from './modules/notifications/notificationsModule.ts';
-import { registerModerationModule } from './modules/moderation/moderationModule.ts';
-import { registerAccountsModule } from './modules/accounts/accountsModule.ts';
-import { registerDiagnosticsModule } from './modules/diagnostics/diagnosticsModule.ts';
 import { registerUsersModule } from './modules/users/usersModule.ts';
 
 /** Builds the server. Jobs run from `app.ready()` on, and `app.close()` closes the database. */

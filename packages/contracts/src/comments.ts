@@ -4,7 +4,7 @@ import { authorSchema } from './users.ts';
 
 export const MAX_COMMENT_LENGTH = 500;
 
-export const commentTextSchema = createTextSchema(MAX_COMMENT_LENGTH).min(1);
+const commentTextSchema = createTextSchema(MAX_COMMENT_LENGTH).min(1);
 export const commentRequestSchema = z.object({ text: commentTextSchema });
 
 export const commentSchema = z.object({

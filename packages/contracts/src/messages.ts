@@ -11,7 +11,7 @@ import { authorSchema } from './users.ts';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 
-export const messageBodySchema = createTextSchema(MAX_MESSAGE_LENGTH).min(1);
+const messageBodySchema = createTextSchema(MAX_MESSAGE_LENGTH).min(1);
 
 const messageSchema = z.object({
     id: idSchema,

@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import type { DeviceServices } from '@/services/types';
-import { persistSession, restoreSession } from '@/sync/session';
+import { storeSessionChanges, restoreSession } from '@/sync/session';
 
 /** Connects the app's global state to the device. Returns true once the session is restored. */
 export function useAppStartup({ deviceState, secureStorage }: DeviceServices): boolean {
@@ -18,7 +18,7 @@ export function useAppStartup({ deviceState, secureStorage }: DeviceServices): b
             setIsReady(true);
             SplashScreen.hide();
         });
-        return persistSession(secureStorage);
+        return storeSessionChanges(secureStorage);
     }, [secureStorage]);
 
     return isReady;

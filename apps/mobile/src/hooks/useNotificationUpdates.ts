@@ -2,15 +2,9 @@ import { newNotificationFrameSchema } from '@shortroll/contracts/notifications';
 import { type Href, router } from 'expo-router';
 import { useEffect } from 'react';
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
-import { describeNotification, getNotificationHref } from '@/lib/notificationContent';
+import { describeNotification, getTargetRoute } from '@/lib/notificationContent';
 import { queryClient } from '@/lib/queryClient';
 import { useRealtimeFrame, useRefetchOnConnect } from './useRealtime';
-
-/** Asks on the screens where the member can see what notifications are for. */
-export function useNotificationPermission(): void {
-    const { localNotifications } = useDeviceServices();
-    useEffect(() => localNotifications.requestPermission(), [localNotifications]);
-}
 
 /** Raises a local notification for each `notification.new`, and opens its screen on a press. */
 export function useNotificationUpdates(): void {
@@ -30,7 +24,7 @@ export function useNotificationUpdates(): void {
             id,
             title: actor.displayName,
             body: describeNotification(notification),
-            href: getNotificationHref(notification),
+            href: getTargetRoute(notification),
         });
     });
 }

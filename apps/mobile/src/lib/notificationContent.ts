@@ -14,7 +14,7 @@ export function describeNotification({ kind, commentText }: Notification): strin
     }
 }
 
-export function getNotificationHref({
+export function getTargetRoute({
     kind,
     post,
     actor,

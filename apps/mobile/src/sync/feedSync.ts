@@ -19,6 +19,7 @@ function runListRequest(loadData: () => Promise<void>): Promise<boolean> {
     return runExclusively(async () => {
         try {
             await loadData();
+            // A change signalled during the request keeps the status stale until its own check.
             if (!isStatusCheckQueued && !useFeedViewStore.getState().hasRequestFailed) {
                 useFeedViewStore.setState({ isStatusStale: false });
             }

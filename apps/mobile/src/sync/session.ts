@@ -32,7 +32,7 @@ export async function restoreSession(secureStorage: SecureStorage): Promise<void
 }
 
 /** Writes each change of the session to `secureStorage`. Returns the unsubscriber. */
-export function persistSession(secureStorage: SecureStorage): () => void {
+export function storeSessionChanges(secureStorage: SecureStorage): () => void {
     return useSessionStore.subscribe(({ session }) => {
         void (session
             ? secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session))

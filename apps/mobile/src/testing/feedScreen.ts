@@ -4,7 +4,7 @@ import { advanceTime, runAndSettle } from './TestApp';
 // The test renderer has no layout engine. These functions send FlatList the layout and scroll
 // events of a phone on which every row fills the viewport, and FlatList computes visibility.
 
-export const ROW_HEIGHT = 600;
+const ROW_HEIGHT = 600;
 
 /** The dwell time plus the seen queue's flush interval. */
 export const SEEN_SYNC_TIME_MS = 3000;

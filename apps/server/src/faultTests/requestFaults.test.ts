@@ -68,7 +68,7 @@ it('leaves no row or partial file after an aborted upload', async () => {
 it('finishes a running request on SIGTERM and exits despite an open socket', async () => {
     const { server, user } = await startServer();
     await connectSocket(user);
-    const { request, finishUpload } = await startUpload(server, user);
+    const { finishUpload } = await startUpload(server, user);
 
     const exitCode = server.stop('SIGTERM');
     await vi.waitFor(() => expect(user.get('/health')).rejects.toThrow(), 10_000);

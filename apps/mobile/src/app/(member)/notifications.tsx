@@ -8,7 +8,7 @@ import { FollowRequestRow } from '@/components/notifications/FollowRequestRow';
 import { Button } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
 import { StatusView } from '@/components/ui/StatusView';
-import { useNotificationPermission } from '@/hooks/useNotificationUpdates';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { queryClient } from '@/lib/queryClient';
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { formatByline } from '@/lib/formatting';
-import { describeNotification, getNotificationHref } from '@/lib/notificationContent';
+import { describeNotification, getTargetRoute } from '@/lib/notificationContent';
 import { Avatar } from '../ui/Avatar';
 import { MediaImage } from '../ui/MediaImage';
 import { Touchable } from '../ui/Touchable';
@@ -16,7 +16,7 @@ export function ActivityRow({ notification }: { notification: Notification }): R
     const { actor, post } = notification;
     return (
         <Touchable
-            onPress={() => router.push(getNotificationHref(notification))}
+            onPress={() => router.push(getTargetRoute(notification))}
             style={tw`flex-row items-center gap-3 px-4 py-2`}>
             <Avatar avatarKey={actor.avatarKey} size={44} />
             <View style={tw`flex-1`}>

@@ -10,20 +10,9 @@ import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { describeMessage } from '@/lib/formatting';
 import { queryClient } from '@/lib/queryClient';
-import { useMessageQueueStore } from '@/stores/messageQueueStore';
-import { receiveMessage, sendQueuedMessage } from '@/sync/messageDelivery';
-import { useQueueWorker } from '../useQueueWorker';
+import { receiveMessage } from '@/sync/messageDelivery';
 import { useRealtimeFrame, useRefetchOnConnect } from '../useRealtime';
 import { useConversations } from './useConversations';
-
-/** Sends the queued messages in order. */
-export function useMessageQueue(): void {
-    const { files } = useDeviceServices();
-    const headId = useMessageQueueStore(
-        ({ messages }) => messages.find(({ errorText }) => errorText === null)?.clientId,
-    );
-    useQueueWorker(headId, (clientId, signal) => sendQueuedMessage(files, clientId, signal));
-}
 
 /** Applies incoming frames, and notifies of a message unless its thread is on screen. */
 export function useMessageUpdates(): void {

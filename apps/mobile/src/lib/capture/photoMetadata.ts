@@ -1,5 +1,5 @@
 import { MAX_DETAIL_LENGTH, type PhotoDetailsInput } from '@shortroll/contracts/publishing';
-import ExifReader, { type ExpandedTags } from 'exifreader';
+import { type ExpandedTags, load as loadTags } from 'exifreader';
 import { z } from 'zod';
 import type { Coordinates } from '@/services/types';
 
@@ -56,7 +56,7 @@ function readCoordinates(gps: ExpandedTags['gps']): Coordinates | null {
 export function readPhotoMetadata(bytes: Uint8Array<ArrayBuffer>): PhotoMetadata {
     try {
         // XMP needs a DOM parser, which Hermes lacks.
-        const { exif = {}, gps } = ExifReader.load(bytes.buffer, {
+        const { exif = {}, gps } = loadTags(bytes.buffer, {
             expanded: true,
             excludeTags: { xmp: true },
         });

@@ -2,9 +2,9 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { beforeEach, expect, it } from 'vitest';
+import { passwordCredentials } from '../../db/schema/auth.ts';
 import { createActiveMember, findFilesContaining } from '../../testing/accountData.ts';
 import { createTemporaryDirectory, createTestApp } from '../../testing/testApp.ts';
-import { passwordCredentials } from '../../db/schema/auth.ts';
 
 let app, member, post, outputDirectory;
 beforeEach(async () => {

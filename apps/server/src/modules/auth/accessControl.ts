@@ -5,7 +5,7 @@ import { authenticateToken } from './sessions.ts';
 
 /**
  * - `public`: no session.
- * - `session`: any valid session, also before Profile setup and while suspended.
+ * - `session`: a valid session, also before Profile setup and while suspended.
  * - `active`: a session of an account that is not suspended.
  * - `member` (default): an active account with a handle.
  * - `moderator`: a member with the moderator role.

@@ -1,7 +1,6 @@
 import type { FollowState } from '@shortroll/contracts/users';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction } from '../../db/database.ts';
-import type { Actor } from '../../db/schema/actors.ts';
 import { follows } from '../../db/schema/follows.ts';
 import type { FollowPair } from '../../events.ts';
 import { ApiError } from '../../http/ApiError.ts';

@@ -1,5 +1,5 @@
-import { type Frame, UNAUTHORIZED_CLOSE_CODE } from '@shortroll/contracts/realtime';
 import type { WebSocket } from '@fastify/websocket';
+import { type Frame, UNAUTHORIZED_CLOSE_CODE } from '@shortroll/contracts/realtime';
 import type { Actor } from '../../db/schema/actors.ts';
 
 export type Connection = {

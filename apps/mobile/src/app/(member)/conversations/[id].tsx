@@ -6,7 +6,7 @@ import { BlockMenuButton } from '@/components/profile/BlockMenuButton';
 import { KeyboardScreen } from '@/components/ui/KeyboardScreen';
 import { QueryView } from '@/components/ui/QueryView';
 import { useConversation } from '@/hooks/messages/useConversations';
-import { useNotificationPermission } from '@/hooks/useNotificationUpdates';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 
 export default function ThreadScreen(): ReactNode {
     const { id } = useLocalSearchParams<{ id: string }>();
