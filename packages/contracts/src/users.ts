@@ -39,7 +39,9 @@ export type CurrentUser = z.infer<typeof currentUserSchema>;
 
 export const profileFieldsSchema = z.object({
     handle: handleSchema,
-    displayName: createTextSchema(MAX_DISPLAY_NAME_LENGTH),
+    displayName: createTextSchema(MAX_DISPLAY_NAME_LENGTH).overwrite((name) =>
+        name.replace(/\s+/g, ' '),
+    ),
     bio: createTextSchema(MAX_BIO_LENGTH),
     avatarKey: mediaKeySchema.nullable(),
     isPrivate: z.boolean(),

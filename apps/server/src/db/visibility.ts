@@ -26,6 +26,11 @@ export function isActorVisible(viewerId: ViewerId): SQL {
     )`;
 }
 
+/** SQL condition on `posts` joined with its author in `actors`: neither is hidden from the viewer. */
+export function isPostAvailable(viewerId: ViewerId): SQL {
+    return sql`(posts.status = 'published' AND ${isActorAvailable(viewerId)})`;
+}
+
 /**
  * SQL condition on `posts` joined with its author in `actors`: the viewer may see this post as a
  * follower. An accepted follow implies that no block exists, because a block removes the follows
@@ -33,8 +38,7 @@ export function isActorVisible(viewerId: ViewerId): SQL {
  */
 export function isPostVisibleInFeed(viewerId: ViewerId): SQL {
     return sql`(
-        posts.status = 'published'
-        AND ${isActorAvailable(viewerId)}
+        ${isPostAvailable(viewerId)}
         AND EXISTS (
             SELECT 1 FROM follows
             WHERE follower_id = ${viewerId} AND followee_id = posts.author_id AND state = 'accepted'

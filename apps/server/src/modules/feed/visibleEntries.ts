@@ -3,7 +3,7 @@ import { actors } from '../../db/schema/actors.ts';
 import { feedEntries } from '../../db/schema/feed.ts';
 import { posts } from '../../db/schema/posts.ts';
 import { createParameter } from '../../db/statements.ts';
-import { isPostVisibleInFeed } from '../../db/visibility.ts';
+import { isPostAvailable, isPostVisibleInFeed } from '../../db/visibility.ts';
 import { viewerIdParameter } from '../posts/postProjection.ts';
 
 export const FEED_ORDER = [desc(feedEntries.createdAt), desc(feedEntries.postId)];
@@ -19,7 +19,10 @@ export function isVisibleEntry(seenState: 'seen' | 'unseen'): SQL | undefined {
         eq(feedEntries.isSeen, seenState === 'seen' ? sql`1` : sql`0`),
         eq(posts.id, feedEntries.postId),
         eq(actors.id, posts.authorId),
-        isPostVisibleInFeed(viewerIdParameter),
+        // The end of a follow deletes its unseen entries, so such an entry implies the follow.
+        seenState === 'seen'
+            ? isPostVisibleInFeed(viewerIdParameter)
+            : isPostAvailable(viewerIdParameter),
     );
 }
 

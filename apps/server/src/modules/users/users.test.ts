@@ -42,6 +42,12 @@ describe('PATCH /me', () => {
         expect(response.json().code).toBe('HANDLE_TAKEN');
     });
 
+    it('reduces a pasted displayName to one line', async () => {
+        const response = await user.patch('/me', { displayName: 'Ada\u00a0King\r\n\tLovelace' });
+
+        expect(response.json().displayName).toBe('Ada King Lovelace');
+    });
+
     it('refuses a second handle', async () => {
         await user.patch('/me', { handle: 'ada' });
 
