@@ -8,8 +8,9 @@ import {
     seenRequestSchema,
 } from '@shortroll/contracts/feed';
 import type { App } from '../../http/App.ts';
+import { sendJsonText } from '../../http/jsonText.ts';
 import { fanOutJob, fanOutPost } from './fanOut.ts';
-import { getFeedPage } from './feedPages.ts';
+import { getFeedPageJson } from './feedPages.ts';
 import { signalFollowerFeeds, signalFollowersJob } from './feedSignals.ts';
 import { getFeedStatus } from './feedStatus.ts';
 import { subscribeFeedToEvents } from './feedSubscriptions.ts';
@@ -28,7 +29,8 @@ export function registerFeedModule(app: App): void {
     app.get(
         '/feed',
         { schema: { querystring: pageQuerySchema, response: { 200: feedPageSchema } } },
-        ({ viewer, query }) => getFeedPage(db, viewer, query.pageToken),
+        ({ viewer, query }, reply) =>
+            sendJsonText(reply, getFeedPageJson(db, viewer, query.pageToken)),
     );
 
     app.post(

@@ -1,3 +1,4 @@
+import { feedPageSchema } from '@shortroll/contracts/feed';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../../clock.ts';
 import { getFeedPage, getFeedPostIds, getFeedSummary, markPostsSeen } from '../../testing/feed.ts';
@@ -83,6 +84,14 @@ describe('paging', () => {
         }
 
         expect(listedPostIds).toEqual(expectedPostIds);
+    });
+
+    it('returns exactly the fields of the contract', async () => {
+        await publishTestPost(author, { caption: '"}],\\ 🌄' });
+
+        const page = await getFeedPage(viewer);
+
+        expect(feedPageSchema.parse(page)).toEqual(page);
     });
 
     it('marks nothing as seen', async () => {

@@ -1,4 +1,4 @@
-import { FEED_PAGE_SIZE, type FeedPage } from '@shortroll/contracts/feed';
+import { FEED_PAGE_SIZE } from '@shortroll/contracts/feed';
 import { and } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { type Actor, actors } from '../../db/schema/actors.ts';
@@ -6,13 +6,13 @@ import { feedEntries } from '../../db/schema/feed.ts';
 import { posts } from '../../db/schema/posts.ts';
 import { cacheStatement, createLiteralLimit } from '../../db/statements.ts';
 import { decodePageToken, isAfterPageKey, pageKeyParameters } from '../../http/pagination.ts';
-import { postProjection, createPostPage } from '../posts/postProjection.ts';
+import { postPageColumns, serializePostPage } from '../posts/postProjection.ts';
 import { getFeedSummary } from './feedSummary.ts';
 import { FEED_ORDER, isVisibleEntry } from './visibleEntries.ts';
 
 const getUnseenPostsStatement = cacheStatement((db) =>
     db
-        .select(postProjection)
+        .select(postPageColumns)
         .from(feedEntries)
         .crossJoin(posts)
         .crossJoin(actors)
@@ -27,12 +27,10 @@ const getUnseenPostsStatement = cacheStatement((db) =>
         .prepare(),
 );
 
-/** Returns a page of unseen posts. Reading changes no state. */
-export function getFeedPage(db: Database, viewer: Actor, pageToken?: string): FeedPage {
+/** Returns a serialized `FeedPage` of unseen posts. Reading changes no state. */
+export function getFeedPageJson(db: Database, viewer: Actor, pageToken?: string): string {
     const pageKey = decodePageToken(pageToken);
     const rows = getUnseenPostsStatement(db).all({ viewerId: viewer.id, ...pageKey });
-    return {
-        ...createPostPage(rows, FEED_PAGE_SIZE),
-        summary: pageToken === undefined ? getFeedSummary(db, viewer) : null,
-    };
+    const summary = pageToken === undefined ? getFeedSummary(db, viewer) : null;
+    return serializePostPage(rows, FEED_PAGE_SIZE, { summary });
 }

@@ -6,7 +6,7 @@ import { type Actor, actors } from '../../db/schema/actors.ts';
 import { posts } from '../../db/schema/posts.ts';
 import { reports } from '../../db/schema/reports.ts';
 import { createIdPage, decodePageToken, LIST_PAGE_SIZE } from '../../http/pagination.ts';
-import { postProjection } from '../posts/postProjection.ts';
+import { postColumn } from '../posts/postProjection.ts';
 
 const isReportedPost = and(
     eq(reports.state, 'open'),
@@ -39,7 +39,7 @@ export function listOpenReports(
     pageToken: string | undefined,
 ): ReportPage {
     const rows = db
-        .select({ id: reports.id, report: reports, post: postProjection.post })
+        .select({ id: reports.id, report: reports, post: postColumn })
         .from(reports)
         .innerJoin(posts, isReportedPost)
         .innerJoin(actors, isExistingAuthor)

@@ -1,9 +1,9 @@
-import type { Post, PostPage } from '@shortroll/contracts/posts';
+import type { Post } from '@shortroll/contracts/posts';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { posts } from '../../db/schema/posts.ts';
 import { createParameter } from '../../db/statements.ts';
 import { areRemoteReactionsVisible } from '../../db/visibility.ts';
-import { createPage } from '../../http/pagination.ts';
+import { createPage, type PageKey } from '../../http/pagination.ts';
 import { authorColumn, convertToJsonBoolean } from '../users/authorColumn.ts';
 
 export const viewerIdParameter = createParameter('viewerId');
@@ -18,7 +18,7 @@ function countVisibleReactions(localCount: SQLWrapper, remoteCount: SQLWrapper):
 }
 
 // One JSON column costs about half the CPU of 23 columns mapped by the driver and by Drizzle.
-const postColumn = sql`json_object(
+const postJsonColumn = sql<string>`json_object(
     'id', posts.public_id,
     'author', ${authorColumn},
     'createdAt', strftime('%FT%R:%fZ', posts.created_at / 1000.0, 'unixepoch'),
@@ -39,11 +39,15 @@ const postColumn = sql`json_object(
     'commentCount', ${countVisibleReactions(posts.localCommentCount, posts.remoteCommentCount)},
     'isLiked', ${convertToJsonBoolean(isLiked)},
     'isHidden', ${convertToJsonBoolean(sql`posts.status = 'hidden'`)}
-)`.mapWith((json: string): Post => JSON.parse(json));
+)`;
 
-/** Select from `posts` joined with its author in `actors`, and bind `viewerId`. */
-export const postProjection = { post: postColumn, rowId: posts.id, createdAt: posts.createdAt };
-type ProjectedPost = { post: Post; rowId: number; createdAt: number };
+// Select these from `posts` joined with its author in `actors`, and bind `viewerId`.
+export const postColumn = sql`${postJsonColumn}`.mapWith((json: string): Post => JSON.parse(json));
+export const postPageColumns = {
+    postJson: postJsonColumn,
+    id: posts.id,
+    sortValue: posts.createdAt,
+};
 
 export const postPreviewColumns = {
     id: posts.publicId,
@@ -51,7 +55,14 @@ export const postPreviewColumns = {
     thumbhash: posts.thumbhash,
 };
 
-export function createPostPage(rows: ProjectedPost[], pageSize: number): PostPage {
-    const page = createPage(rows, pageSize, (row) => ({ sortValue: row.createdAt, id: row.rowId }));
-    return { posts: page.rows.map((row) => row.post), nextPageToken: page.nextPageToken };
+/** Returns a `PostPage` plus `otherFields` as JSON, without parsing the posts that SQLite serialized. */
+export function serializePostPage(
+    rows: (PageKey & { postJson: string })[],
+    pageSize: number,
+    otherFields: object = {},
+): string {
+    const page = createPage(rows, pageSize, (row) => row);
+    const postsJson = page.rows.map((row) => row.postJson).join(',');
+    const otherJson = JSON.stringify({ nextPageToken: page.nextPageToken, ...otherFields });
+    return `{"posts":[${postsJson}],${otherJson.slice('{'.length)}`;
 }

@@ -1,4 +1,4 @@
-import type { Post, PostPage } from '@shortroll/contracts/posts';
+import type { Post } from '@shortroll/contracts/posts';
 import { and, desc, eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { actors } from '../../db/schema/actors.ts';
@@ -12,13 +12,18 @@ import {
     LIST_PAGE_SIZE,
     pageKeyParameters,
 } from '../../http/pagination.ts';
-import { postProjection, createPostPage, viewerIdParameter } from './postProjection.ts';
+import {
+    postColumn,
+    postPageColumns,
+    serializePostPage,
+    viewerIdParameter,
+} from './postProjection.ts';
 
 const isVisibleWithAuthor = and(eq(actors.id, posts.authorId), isPostVisible(viewerIdParameter));
 
 const getPostStatement = cacheStatement((db) =>
     db
-        .select(postProjection)
+        .select({ post: postColumn })
         .from(posts)
         .innerJoin(actors, isVisibleWithAuthor)
         .where(eq(posts.publicId, createParameter('publicId')))
@@ -27,7 +32,7 @@ const getPostStatement = cacheStatement((db) =>
 
 const getAuthorPostsStatement = cacheStatement((db) =>
     db
-        .select(postProjection)
+        .select(postPageColumns)
         .from(posts)
         .innerJoin(actors, isVisibleWithAuthor)
         .where(
@@ -46,13 +51,14 @@ export function getPost(db: Database, viewerId: number, publicId: string): Post 
     return requireFound(row, `post ${publicId}`).post;
 }
 
-export function listAuthorPosts(
+/** Returns a serialized `PostPage`. */
+export function getAuthorPostsJson(
     db: Database,
     viewerId: number,
     authorId: number,
     pageToken: string | undefined,
-): PostPage {
+): string {
     const pageKey = decodePageToken(pageToken);
     const rows = getAuthorPostsStatement(db).all({ viewerId, authorId, ...pageKey });
-    return createPostPage(rows, LIST_PAGE_SIZE);
+    return serializePostPage(rows, LIST_PAGE_SIZE);
 }

@@ -2,12 +2,13 @@ import { idParamsSchema, pageQuerySchema } from '@shortroll/contracts/common';
 import { postPageSchema, postSchema, postWithDetailsSchema } from '@shortroll/contracts/posts';
 import { captionUpdateSchema, publishRequestSchema } from '@shortroll/contracts/publishing';
 import type { App } from '../../http/App.ts';
+import { sendJsonText } from '../../http/jsonText.ts';
 import { getVisibleActor } from '../users/actors.ts';
 import { lookUpWeather, lookUpWeatherJob } from '../weather/weatherLookup.ts';
 import { getPhotoDetails } from './photoDetails.ts';
 import { getOwnPostRow } from './postAccess.ts';
 import { deletePost, purgePost, purgePostJob } from './postDeletion.ts';
-import { getPost, listAuthorPosts } from './postQueries.ts';
+import { getAuthorPostsJson, getPost } from './postQueries.ts';
 import { updateCaption } from './postUpdates.ts';
 import { publishPost } from './publishing.ts';
 
@@ -65,9 +66,9 @@ export function registerPostsModule(app: App): void {
                 response: { 200: postPageSchema },
             },
         },
-        ({ viewer, params, query }) => {
+        ({ viewer, params, query }, reply) => {
             const author = getVisibleActor(db, viewer.id, params.id);
-            return listAuthorPosts(db, viewer.id, author.id, query.pageToken);
+            sendJsonText(reply, getAuthorPostsJson(db, viewer.id, author.id, query.pageToken));
         },
     );
 }
