@@ -3,7 +3,14 @@ import { Image } from 'expo-image';
 import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { StyleSheet } from 'react-native';
 import { audio } from '@/services/audio';
-import type { Audio, Camera, CameraViewProps, Location, RecorderProps } from '@/services/types';
+import type {
+    Audio,
+    AudioSource,
+    Camera,
+    CameraViewProps,
+    Location,
+    RecorderProps,
+} from '@/services/types';
 
 const VIEWFINDER_URI = Asset.fromModule(require('../../assets/viewfinder.jpg')).uri;
 const CLIP_URI = Asset.fromModule(require('../../assets/waves.m4a')).uri;
@@ -55,9 +62,18 @@ export const fakeCamera: Camera = {
     CameraView: FakeCameraView,
 };
 
+/** A browser's audio element sends no request headers, so the clip is downloaded first. */
+function playClip({ uri, headers }: AudioSource, onEnd: (hasFailed: boolean) => void): () => void {
+    const playback = fetch(uri, { headers })
+        .then((response) => response.blob())
+        .then((clip) => audio.playClip({ uri: URL.createObjectURL(clip) }, onEnd))
+        .catch(() => onEnd(true));
+    return () => void playback.then((stopPlayback) => stopPlayback?.());
+}
+
 /** Browsers record Opus, which the server refuses. Playback is real. */
 export const fakeAudio: Audio = {
-    ...audio,
+    playClip,
     requestMicrophonePermission: async () => isGranted('microphone'),
     Recorder: FakeRecorder,
 };
