@@ -1,6 +1,6 @@
 import { MAX_IMAGE_PIXELS } from '@shortroll/contracts/media';
 import pLimit from 'p-limit';
-import sharp, { type Metadata, type Sharp, type SharpOptions } from 'sharp';
+import sharp, { type Metadata, type OutputInfo } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import type { ImageProperties } from '../../db/schema/media.ts';
 import { ApiError } from '../../http/ApiError.ts';
@@ -22,7 +22,6 @@ sharp.cache(false);
 /** Bounds memory, and leaves libuv threads free for file reads and password hashing. */
 const limitDecoding = pLimit(2);
 
-type ImageInput = { data: Buffer; options: SharpOptions };
 type ProcessedImage = { full: Buffer; thumbnail: Buffer; properties: ImageProperties };
 
 function assertSupportedImage({ format, width, height }: Metadata): void {
@@ -47,24 +46,31 @@ function canStoreUnchanged(bytes: Buffer, metadata: Metadata): boolean {
     );
 }
 
-/** Decodes to upright, opaque sRGB pixels within MAX_STORED_SIDE_PIXELS, without metadata. */
-async function normalizeImage(bytes: Buffer): Promise<ImageInput> {
-    const { data, info } = await sharp(bytes)
+/** Encodes an upright, opaque sRGB JPEG within MAX_STORED_SIDE_PIXELS, without metadata. */
+function convertImage(bytes: Buffer): Promise<{ data: Buffer; info: OutputInfo }> {
+    return sharp(bytes)
         .autoOrient()
         .resize(MAX_STORED_SIDE_PIXELS, MAX_STORED_SIDE_PIXELS, {
             fit: 'inside',
             withoutEnlargement: true,
         })
         .flatten({ background: 'white' })
-        .raw()
+        .jpeg(JPEG_OPTIONS)
         .toBuffer({ resolveWithObject: true });
-    const { width, height, channels } = info;
-    return { data, options: { raw: { width, height, channels } } };
 }
 
-/** Decodes every scanline of `image`, so it also rejects a truncated or corrupt file. */
-async function createThumbhash(image: Sharp): Promise<string> {
-    const { data, info } = await image
+function createThumbnail(bytes: Buffer): Promise<Buffer> {
+    return sharp(bytes)
+        .autoOrient()
+        .resize(THUMBNAIL_SIDE_PIXELS, THUMBNAIL_SIDE_PIXELS)
+        .jpeg()
+        .toBuffer();
+}
+
+/** Decodes every scanline of `bytes`, so it also rejects a truncated or corrupt file. */
+async function createThumbhash(bytes: Buffer): Promise<string> {
+    const { data, info } = await sharp(bytes)
+        .autoOrient()
         .resize(THUMBHASH_SIDE_PIXELS, THUMBHASH_SIDE_PIXELS, { fit: 'inside' })
         .ensureAlpha()
         .raw()
@@ -75,22 +81,25 @@ async function createThumbhash(image: Sharp): Promise<string> {
 async function createStoredImage(bytes: Buffer): Promise<ProcessedImage> {
     const metadata = await sharp(bytes, { limitInputPixels: false }).metadata();
     assertSupportedImage(metadata);
-    const isUnchanged = canStoreUnchanged(bytes, metadata);
-    const input = isUnchanged ? { data: bytes, options: {} } : await normalizeImage(bytes);
-    const openImage = (): Sharp => sharp(input.data, input.options);
-    const [{ width, height }, full, thumbnail, thumbhash] = await Promise.all([
-        openImage().metadata(),
-        isUnchanged ? bytes : openImage().jpeg(JPEG_OPTIONS).toBuffer(),
-        openImage().resize(THUMBNAIL_SIDE_PIXELS, THUMBNAIL_SIDE_PIXELS).jpeg().toBuffer(),
-        createThumbhash(openImage()),
+    const fullImage = canStoreUnchanged(bytes, metadata)
+        ? { data: bytes, info: metadata }
+        : convertImage(bytes);
+    // A baseline JPEG decodes cheaply at a reduced scale, so its previews need not wait.
+    const isBaselineJpeg = metadata.format === 'jpeg' && !metadata.isProgressive;
+    const previewSource = isBaselineJpeg ? bytes : (await fullImage).data;
+    const [{ data, info }, thumbnail, thumbhash] = await Promise.all([
+        fullImage,
+        createThumbnail(previewSource),
+        createThumbhash(previewSource),
     ]);
-    return { full, thumbnail, properties: { width, height, thumbhash } };
+    const properties = { width: info.width, height: info.height, thumbhash };
+    return { full: data, thumbnail, properties };
 }
 
 export async function isDecodableImage(bytes: Buffer): Promise<boolean> {
     try {
         assertSupportedImage(await sharp(bytes).metadata());
-        await limitDecoding(() => createThumbhash(sharp(bytes)));
+        await limitDecoding(() => createThumbhash(bytes));
         return true;
     } catch {
         return false;
