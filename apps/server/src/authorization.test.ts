@@ -22,6 +22,8 @@ const PUBLIC_ROUTES = [
     'GET /.well-known/*',
     'GET /nodeinfo/2.1',
     'GET /actors/*',
+    'GET /actors/{id}/outbox',
+    'GET /actors/{id}/notes/{id}',
     'POST /inbox',
     'POST /actors/{id}/inbox',
     'GET /federation/media/{token}/{fileName}',

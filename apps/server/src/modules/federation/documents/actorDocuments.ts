@@ -6,6 +6,10 @@ import { getAvatarUrl } from '../mediaUrls.ts';
 
 type ActorProperties = ConstructorParameters<typeof Person>[0];
 
+export function getOutboxUri(federation: FederationContext, identifier: string): URL {
+    return new URL(`${federation.getActorUri(identifier)}/outbox`);
+}
+
 async function getActorProperties(
     federation: FederationContext,
     identifier: string,
@@ -14,7 +18,7 @@ async function getActorProperties(
     return {
         id: federation.getActorUri(identifier),
         inbox: federation.getInboxUri(identifier),
-        outbox: federation.getOutboxUri(identifier),
+        outbox: getOutboxUri(federation, identifier),
         followers: federation.getFollowersUri(identifier),
         following: federation.getFollowingUri(identifier),
         endpoints: new Endpoints({ sharedInbox: federation.getInboxUri() }),

@@ -1,49 +1,21 @@
-import type { Federation, RequestContext } from '@fedify/fedify';
-import { Create, Note } from '@fedify/vocab';
-import { and, eq, inArray, lt } from 'drizzle-orm';
+import type { Federation } from '@fedify/fedify';
+import { Note } from '@fedify/vocab';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { AppContext } from '../../../context.ts';
 import { comments } from '../../../db/schema/comments.ts';
 import { federatedComments } from '../../../db/schema/federation.ts';
 import { posts } from '../../../db/schema/posts.ts';
 import { findPostComment } from '../../comments/comments.ts';
-import { getFollowState } from '../../follows/followQueries.ts';
 import { getActorById } from '../../users/actors.ts';
-import { findFederatingMember, SERVER_ACTOR } from '../localActors.ts';
-import { findFederatedPost, listFederatedPosts } from '../noteLookup.ts';
-import { findRemoteActorByUri } from '../remoteActors.ts';
+import { findFederatingMember } from '../localActors.ts';
+import { findFederatedPost } from '../noteLookup.ts';
 import {
     createPostNote,
     createReplyNote,
-    getWrapperProperties,
     isPublicPost,
     listReplyRecipients,
 } from './noteDocuments.ts';
-
-/** Small, because JSON-LD compaction blocks the event loop for about 1 ms per item. */
-const OUTBOX_PAGE_SIZE = 3;
-
-type FederationRequest = RequestContext<AppContext>;
-
-async function findSignerId(request: FederationRequest): Promise<number | undefined> {
-    if (!request.request.headers.has('signature')) {
-        return undefined;
-    }
-    const documentLoader = await request.getDocumentLoader({ identifier: SERVER_ACTOR.identifier });
-    const signer = await request.getSignedKeyOwner({ documentLoader });
-    const actor = findRemoteActorByUri(request.data.db, signer?.id ?? null);
-    return actor?.status === 'active' ? actor.id : undefined;
-}
-
-async function isSignedByFollower(
-    request: FederationRequest,
-    followeeId: number,
-): Promise<boolean> {
-    const followerId = await findSignerId(request);
-    return (
-        followerId !== undefined &&
-        getFollowState(request.data.db, { followerId, followeeId }) === 'accepted'
-    );
-}
+import { type FederationRequest, findSignerId, isSignedByFollower } from './signedRequests.ts';
 
 async function dispatchPost(
     request: FederationRequest,
@@ -93,38 +65,4 @@ export function registerNoteDispatchers(federation: Federation<AppContext>): voi
                 : null;
         },
     );
-
-    federation
-        .setOutboxDispatcher('/actors/{identifier}/outbox', async (request, identifier, cursor) => {
-            const author = findFederatingMember(request.data.db, identifier);
-            if (!author) {
-                return null;
-            }
-            const condition = and(
-                eq(posts.authorId, author.id),
-                cursor ? lt(posts.publicId, cursor) : undefined,
-                (await isSignedByFollower(request, author.id))
-                    ? undefined
-                    : eq(posts.visibility, 'public'),
-            );
-            const page = listFederatedPosts(request.data.db, condition, OUTBOX_PAGE_SIZE);
-            const items = page
-                .map((federatedPost) => createPostNote(request, federatedPost))
-                .map(
-                    (note) =>
-                        new Create({
-                            id: new URL(`${note.id}#create`),
-                            ...getWrapperProperties(note),
-                        }),
-                );
-            return { items, nextCursor: page[OUTBOX_PAGE_SIZE - 1]?.post.publicId };
-        })
-        .setFirstCursor(() => '')
-        .authorize(async (request, identifier) => {
-            const author = findFederatingMember(request.data.db, identifier);
-            return (
-                author !== undefined &&
-                (!author.isPrivate || (await isSignedByFollower(request, author.id)))
-            );
-        });
 }

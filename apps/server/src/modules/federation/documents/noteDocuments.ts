@@ -36,7 +36,7 @@ function getNoteProperties(
         attribution: federation.getActorUri(author.publicId),
         published: Temporal.Instant.fromEpochMilliseconds(row.createdAt),
         to: isPublic ? PUBLIC_COLLECTION : followersUri,
-        ccs: isPublic ? [followersUri] : [],
+        ccs: [followersUri],
     };
 }
 
@@ -112,5 +112,16 @@ export function getWrapperProperties(note: Note): ConstructorParameters<typeof A
         published: note.published,
         tos: note.toIds,
         ccs: note.ccIds,
+    };
+}
+
+/** Pixelfed needs the full Public IRI and arrays, which Fedify produces only in deliveries. */
+export async function serializeNote(note: Note): Promise<object> {
+    const document = (await note.toJsonLd()) as { attachment?: object };
+    return {
+        ...document,
+        to: note.toIds,
+        cc: note.ccIds,
+        attachment: [document.attachment ?? []].flat(),
     };
 }

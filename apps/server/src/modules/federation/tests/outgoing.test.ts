@@ -105,7 +105,25 @@ describe('a Note', () => {
 
         const { to, cc } = await publishNote();
 
-        expect({ to, cc }).toEqual({ to: (await fetchJson(actorUri)).followers, cc: undefined });
+        const { followers } = await fetchJson(actorUri);
+        expect({ to, cc }).toEqual({ to: followers, cc: followers });
+    });
+
+    it('has the full Public IRI and an attachment array when it is fetched', async () => {
+        const note = await fetchJson((await publishNote()).id);
+
+        expect(note).toMatchObject({ to: [PUBLIC], attachment: [{ type: 'Image' }] });
+    });
+
+    it('is listed in the paged outbox, newest first', async () => {
+        const notes = await Array.fromAsync({ length: 6 }, () => publishNote());
+        const outbox = await fetchJson((await fetchJson(actorUri)).outbox);
+
+        const firstPage = await fetchJson(outbox.first);
+        const lastPage = await fetchJson(firstPage.next);
+
+        const items = [...firstPage.orderedItems, ...lastPage.orderedItems];
+        expect(items.map(({ object }) => object.id)).toEqual(notes.map(({ id }) => id).reverse());
     });
 
     it('escapes the caption', async () => {
