@@ -9,6 +9,7 @@ export const files: Files = {
     readBytes: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
     getStoredUri: (fileId) => fileId,
     deleteStoredFile() {},
+    deleteDownloads() {},
 
     async storeBytes(bytes, extension) {
         const base64 = btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));

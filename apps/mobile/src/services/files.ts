@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { createClientId } from '@/lib/clientId';
 import { hashBytes } from './hashing';
@@ -7,6 +7,10 @@ import type { Files } from './types';
 /** The system can purge the cache directory, but not the document directory. */
 function getStoredFile(fileId: string): File {
     return new File(Paths.document, fileId);
+}
+
+function getDownloadDirectory(): Directory {
+    return new Directory(Paths.cache, 'downloads');
 }
 
 export const files: Files = {
@@ -29,9 +33,18 @@ export const files: Files = {
     },
 
     async shareDownload({ uri, headers }, fileName) {
-        const destination = new File(Paths.cache, fileName);
+        const directory = getDownloadDirectory();
+        directory.create({ idempotent: true });
+        const destination = new File(directory, fileName);
         await File.downloadFileAsync(uri, destination, { headers, idempotent: true });
         await shareAsync(destination.uri);
+    },
+
+    deleteDownloads() {
+        const directory = getDownloadDirectory();
+        if (directory.exists) {
+            directory.delete();
+        }
     },
 
     async appendToForm(form, fieldName, uri) {

@@ -105,6 +105,8 @@ export interface Files {
     appendToForm(form: FormData, fieldName: string, uri: string): Promise<void>;
     /** Downloads `file` and opens the share sheet for it. */
     shareDownload(file: RemoteFile, fileName: string): Promise<void>;
+    /** Deletes the files of `shareDownload`, which a receiving app can read after the sheet closes. */
+    deleteDownloads(): void;
 }
 
 export interface LocalNotifications {

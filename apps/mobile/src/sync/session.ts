@@ -51,6 +51,7 @@ async function deleteLocalAccount(services: DeviceServices, userId: string): Pro
         removeQueuedPost(services.files, post);
     }
     ACCOUNT_STORES.forEach((store) => store.deleteAccountState());
+    services.files.deleteDownloads();
     await services.imageCache.clearImages();
     await services.localNotifications.clearNotifications();
 }

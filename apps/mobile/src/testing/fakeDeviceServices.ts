@@ -17,6 +17,7 @@ function createFakeFiles() {
     return {
         storedFileIds,
         readBytes: async () => createJpeg(),
+        deleteDownloads: jest.fn(),
         hashBytes: async () => 'hash',
         getStoredUri: (fileId) => `file:///documents/${fileId}`,
         deleteStoredFile: (fileId) => storedFileIds.delete(fileId),

@@ -54,6 +54,7 @@ it('leaves no account data on the device after sign-out', async () => {
     expect(await readPersistedData()).toBe('');
     expect(await app.services.secureStorage.getItem('session')).toBeNull();
     expect(app.services.imageCache.clearImages).toHaveBeenCalledTimes(1);
+    expect(app.services.files.deleteDownloads).toHaveBeenCalledTimes(1);
 });
 
 it.each([
